@@ -1,0 +1,13 @@
+export type LaunchableApp = { packageName: string; label: string };
+
+export type Apps = {
+  /** Returns the apps that have a launcher entry, in no particular order. */
+  listLaunchableApps(): Promise<LaunchableApp[]>;
+  /** Returns a URI that `Image` can show, or null for an app that is not installed. */
+  getIconUri(packageName: string): Promise<string | null>;
+  isInstalled(packageName: string): Promise<boolean>;
+  /** Android blocks a background start without an error. */
+  openApp(packageName: string): Promise<void>;
+  /** Has no effect from API 34. */
+  killBackgroundProcesses(packageName: string): Promise<void>;
+};
