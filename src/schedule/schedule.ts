@@ -107,8 +107,17 @@ export const scheduleSchema = v.intersect([modeSchema, inDayRepeatSchema]);
 export type Schedule = v.InferOutput<typeof scheduleSchema>;
 export type ScheduleMode = Schedule["mode"];
 export type CountdownSchedule = Extract<Schedule, { mode: "countdown" }>;
+export type YearlySchedule = Extract<Schedule, { mode: "yearlyMonth" }>;
+export type CalendarSchedule = Exclude<Schedule, CountdownSchedule>;
 
 /** Returns only the schedule fields of a valid `source`, in canonical order. */
 export function extractSchedule(source: Schedule): Schedule {
   return v.parse(scheduleSchema, source);
+}
+
+export function isSameSchedule(first: Schedule, second: Schedule): boolean {
+  return (
+    JSON.stringify(extractSchedule(first)) ===
+    JSON.stringify(extractSchedule(second))
+  );
 }

@@ -1,3 +1,6 @@
+import { DAY_MS } from "@/constants/time";
+import { formatIsoTime, getEpochDay, parseIsoDateTime } from "./calendar";
+
 export type TimeZone = {
   /** Returns the UTC offset in force at `epochMs`, positive east of Greenwich. */
   getUtcOffsetMs(epochMs: number): number;
@@ -5,3 +8,49 @@ export type TimeZone = {
 
 /** The one clock reading that an operation uses throughout. */
 export type TimeContext = { nowMs: number; timeZone: TimeZone };
+
+export function getLocalMs(epochMs: number, timeZone: TimeZone): number {
+  return epochMs + timeZone.getUtcOffsetMs(epochMs);
+}
+
+export function getLocalEpochDay(epochMs: number, timeZone: TimeZone): number {
+  return getEpochDay(getLocalMs(epochMs, timeZone));
+}
+
+/**
+ * Converts a wall-clock time to epoch milliseconds. A time that occurs twice
+ * gives its first occurrence; one that does not exist moves forward by the gap.
+ */
+export function resolveLocalMs(localMs: number, timeZone: TimeZone): number {
+  const earlierOffsetMs = timeZone.getUtcOffsetMs(localMs - DAY_MS);
+  const epochMs = localMs - earlierOffsetMs;
+  const laterOffsetMs = timeZone.getUtcOffsetMs(epochMs);
+  if (laterOffsetMs === earlierOffsetMs) return epochMs;
+
+  const adjustedEpochMs = localMs - laterOffsetMs;
+  const isInGap = timeZone.getUtcOffsetMs(adjustedEpochMs) !== laterOffsetMs;
+  return isInGap ? epochMs : adjustedEpochMs;
+}
+
+/** Resolves the "YYYY-MM-DDTHH:mm" that starts `dateTime`, whatever offset follows it. */
+export function resolveLocalDateTime(
+  dateTime: string,
+  timeZone: TimeZone
+): number {
+  return resolveLocalMs(parseIsoDateTime(dateTime), timeZone);
+}
+
+/** Returns the local time with its offset, such as "2027-01-08T08:00:00+01:00". */
+export function formatTimestamp(epochMs: number, timeZone: TimeZone): string {
+  const offsetMs = timeZone.getUtcOffsetMs(epochMs);
+  const localTime = new Date(epochMs + offsetMs).toISOString().slice(0, 19);
+  const sign = offsetMs < 0 ? "-" : "+";
+  return `${localTime}${sign}${formatIsoTime(Math.abs(offsetMs))}`;
+}
+
+export function formatCurrentTimestamp({
+  nowMs,
+  timeZone,
+}: TimeContext): string {
+  return formatTimestamp(nowMs, timeZone);
+}

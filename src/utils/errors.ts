@@ -6,3 +6,6 @@ export function getUserMessage(error: unknown): string {
       error.message
     : "Something went wrong. Please try again.";
 }
+
+/** A rejection handler for a failure that the caller has a stated reason to ignore. */
+export function ignoreError(): void {}

@@ -26,6 +26,11 @@ export function collapseWhitespace(text: string): string {
   return text.replace(/\s+/g, " ").trim();
 }
 
-export function getUtf8ByteLength(text: string): number {
-  return new TextEncoder().encode(text).length;
+export function capitalizeText(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+/** Returns the UTF-8 length of `value` as JSON. */
+export function getJsonByteLength(value: unknown): number {
+  return new TextEncoder().encode(JSON.stringify(value)).length;
 }

@@ -1,0 +1,9 @@
+/** Returns a controller that also aborts when `parentSignal` does. */
+export function createChildController(
+  parentSignal: AbortSignal
+): AbortController {
+  const controller = new AbortController();
+  if (parentSignal.aborted) controller.abort();
+  parentSignal.addEventListener("abort", () => controller.abort());
+  return controller;
+}
