@@ -1,0 +1,258 @@
+import { MAX_MISSED_COUNT } from "@/constants/limits";
+import { RETRY_DELAY_MS } from "@test/fakes/fake-alarms";
+import {
+  addRepeat,
+  buildOnceSchedule,
+  buildTask,
+  buildWeeklySchedule,
+  TIMER_ID,
+} from "@test/support/builders";
+import { createTestPhone } from "@test/support/test-phone";
+
+let phone;
+beforeEach(() => {
+  phone = createTestPhone();
+});
+
+const getRunCount = () => phone.getNotifications("reminders").length;
+
+async function deliverAlarmLate(localDateTime) {
+  phone.alarms.removeAll();
+  await phone.advanceTo(localDateTime);
+  phone.alarms.fireAlarm(TIMER_ID);
+  await phone.settle();
+}
+
+describe("an alarm on time", () => {
+  test("runs the timer from a dead process", async () => {
+    await phone.saveTimer();
+    phone.killProcess();
+    await phone.advanceTo("2027-01-08T08:00");
+    expect(phone.readRunLog()).toMatchObject([
+      {
+        kind: "scheduled",
+        firedAt: "2027-01-08T08:00:00+01:00",
+        results: [{ status: "ok" }],
+      },
+    ]);
+  });
+
+  test("leaves one alarm, at the next fire time", async () => {
+    await phone.saveTimer();
+    await phone.advanceTo("2027-01-08T08:00");
+    expect([...phone.alarms.timesByTimerId]).toEqual([
+      [TIMER_ID, phone.getEpochMs("2027-01-09T08:00")],
+    ]);
+  });
+
+  test("leaves no timeout or retry alarm beside that alarm", async () => {
+    await phone.saveTimer();
+    await phone.advanceTo("2027-01-08T08:00");
+    expect(phone.clock.getTimeoutCount()).toBe(1);
+  });
+
+  test("starts timers that are due together in order of creation", async () => {
+    for (const title of ["C", "A", "B"]) {
+      await phone.saveTimer({
+        id: title,
+        tasks: [buildTask("notification", { title })],
+      });
+    }
+    await phone.advanceTo("2027-01-08T08:00");
+    expect(
+      phone.getNotifications("reminders").map(({ title }) => title)
+    ).toEqual(["C", "A", "B"]);
+  });
+});
+
+describe("a wrong alarm", () => {
+  test("runs nothing when it is early, and is set again", async () => {
+    await phone.saveTimer();
+    phone.alarms.fireAlarm(TIMER_ID);
+    await phone.settle();
+    expect(getRunCount()).toBe(0);
+    expect(phone.alarms.timesByTimerId.get(TIMER_ID)).toBe(
+      phone.getEpochMs("2027-01-08T08:00")
+    );
+  });
+
+  test("runs nothing when it is a duplicate", async () => {
+    await phone.saveTimer();
+    await phone.advanceTo("2027-01-08T08:00");
+    phone.alarms.fireAlarm(TIMER_ID);
+    await phone.settle();
+    expect(getRunCount()).toBe(1);
+  });
+
+  test("runs nothing when its timer is disabled", async () => {
+    await phone.saveTimer();
+    await phone.getEngine().setTimerEnabled(TIMER_ID, false);
+    await deliverAlarmLate("2027-01-08T08:00");
+    expect(phone.readRunLog()).toEqual([]);
+  });
+});
+
+describe("a late alarm", () => {
+  test("runs at 15 minutes, and records its start", async () => {
+    await phone.saveTimer();
+    await deliverAlarmLate("2027-01-08T08:15");
+    expect(phone.readRunLog()).toMatchObject([
+      { kind: "scheduled", startedAt: "2027-01-08T08:15:00+01:00" },
+    ]);
+  });
+
+  test("is missed at 16 minutes", async () => {
+    await phone.saveTimer();
+    await deliverAlarmLate("2027-01-08T08:16");
+    expect(phone.readRunLog()).toMatchObject([
+      { kind: "missed", missedCount: 1, missedReason: "notWoken" },
+    ]);
+  });
+
+  test("runs only the latest due time, and logs the others as one entry", async () => {
+    await phone.saveTimer({
+      schedule: addRepeat(buildWeeklySchedule("08:00"), 5, 12),
+    });
+    await deliverAlarmLate("2027-01-08T08:31");
+    expect(phone.readRunLog()).toMatchObject([
+      { kind: "scheduled", firedAt: "2027-01-08T08:30:00+01:00" },
+      { kind: "missed", firedAt: "2027-01-08T08:00:00+01:00", missedCount: 6 },
+    ]);
+  });
+
+  test("stops counting missed times after a clock jump of decades", async () => {
+    await phone.saveTimer({
+      schedule: addRepeat(buildWeeklySchedule("08:00"), 1, 600),
+    });
+    await phone.setLocalTime("2077-01-08T07:00");
+    expect(phone.readRunLog()).toMatchObject([
+      { missedCount: MAX_MISSED_COUNT },
+    ]);
+  });
+});
+
+describe("a phone that was off", () => {
+  async function powerOffUntil(localDateTime) {
+    phone.powerOff();
+    await phone.advanceTo(localDateTime);
+    phone.powerOn();
+    await phone.settle();
+  }
+
+  test("does not catch up, even a minute later", async () => {
+    await phone.saveTimer();
+    await powerOffUntil("2027-01-08T08:01");
+    expect(phone.readRunLog()).toMatchObject([
+      { kind: "missed", missedReason: "deviceOff" },
+    ]);
+  });
+
+  test("notifies once for several missed times", async () => {
+    await phone.saveTimer();
+    await powerOffUntil("2027-01-10T12:00");
+    expect(phone.getNotifications("problems")).toMatchObject([
+      {
+        title: "Morning was missed",
+        body: "Missed 3 times. The phone was off.",
+        target: { type: "runLog" },
+      },
+    ]);
+  });
+
+  test("fires again at the next time", async () => {
+    await phone.saveTimer();
+    await powerOffUntil("2027-01-08T12:00");
+    await phone.advanceTo("2027-01-09T08:00");
+    expect(getRunCount()).toBe(1);
+  });
+
+  test("disables a Once timer that it missed", async () => {
+    await phone.saveTimer({
+      schedule: buildOnceSchedule("2027-01-08", "08:00"),
+    });
+    await powerOffUntil("2027-01-08T12:00");
+    expect(phone.readTimer()).toMatchObject({
+      enabled: false,
+      lastRun: { outcome: "missed" },
+    });
+  });
+});
+
+test("a Once timer with in-day repeat disables itself after its last repeat", async () => {
+  await phone.saveTimer({
+    schedule: addRepeat(buildOnceSchedule("2027-01-08", "08:00"), 30, 2),
+  });
+  await phone.advanceTo("2027-01-08T08:00");
+  expect(phone.readTimer().enabled).toBe(true);
+  await phone.advanceTo("2027-01-08T08:30");
+  expect(phone.readTimer().enabled).toBe(false);
+});
+
+describe("while exact alarms are refused", () => {
+  beforeEach(async () => {
+    phone.setPermission("exactAlarms", "denied");
+    await phone.saveTimer();
+  });
+
+  test("a timer still saves", () => {
+    expect(phone.readTimer().enabled).toBe(true);
+  });
+
+  test("a step runs, logs and notifies nothing", async () => {
+    await phone.advanceTo("2027-01-08T08:05");
+    await phone.getEngine().dispatchDueTimers();
+    await phone.settle();
+    expect([...phone.readRunLog(), ...phone.notifier.notifications]).toEqual(
+      []
+    );
+  });
+
+  test("the grant logs what was missed", async () => {
+    await phone.advanceTo("2027-01-08T09:00");
+    phone.setPermission("exactAlarms", "granted");
+    await phone.settle();
+    expect(phone.readRunLog()).toMatchObject([{ kind: "missed" }]);
+  });
+});
+
+describe.each(["unreadableKeys", "unwritableKeys"])(
+  "a step with timers in %s",
+  (failingKeys) => {
+    beforeEach(async () => {
+      await phone.saveTimer();
+      phone.killProcess();
+      phone.store[failingKeys].add("timers");
+      await phone.advanceTo("2027-01-08T08:00");
+    });
+
+    test("runs no task", () => {
+      expect(getRunCount()).toBe(0);
+    });
+
+    test("notifies once across retries and processes", async () => {
+      await phone.advanceBy(RETRY_DELAY_MS);
+      phone.killProcess();
+      await phone.advanceBy(RETRY_DELAY_MS);
+      expect(phone.getNotifications("problems")).toHaveLength(1);
+    });
+
+    test("is retried 5 minutes later", async () => {
+      phone.store[failingKeys].clear();
+      await phone.advanceBy(RETRY_DELAY_MS);
+      expect(getRunCount()).toBe(1);
+    });
+  }
+);
+
+test("a step that is killed before its write is retried", async () => {
+  await phone.saveTimer();
+  const unsubscribe = phone.onCall(
+    (name) => name === "store.set" && phone.killProcess()
+  );
+  await phone.advanceTo("2027-01-08T08:00");
+  unsubscribe();
+  await phone.advanceBy(RETRY_DELAY_MS);
+  expect(phone.readRunLog()).toMatchObject([
+    { startedAt: "2027-01-08T08:05:00+01:00", results: [{ status: "ok" }] },
+  ]);
+});

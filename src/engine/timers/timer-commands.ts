@@ -1,0 +1,178 @@
+import type { Repository } from "@/db/repository";
+import type { RunLogEntry, RunRecord } from "@/db/run-log-entry";
+import type { Timer, TimerDraft } from "@/db/timer";
+import type { Platform } from "@/platform/platform";
+import { formatCurrentTimestamp, type TimeContext } from "@/schedule/time-zone";
+import { ignoreError, UserFacingError } from "@/utils/errors";
+import type { DialogQueue } from "../dialog-queue";
+import type { Dispatcher } from "../dispatcher";
+import type { RunManager } from "../runs/run-manager";
+import type { TaskExecutor } from "../runs/task-executor";
+import type { Scheduler } from "../scheduler";
+import { readTimeContext } from "../time-context";
+import { applyTimerDraft } from "./apply-draft";
+import { enableTimer } from "./enable-timer";
+import { disableTimer } from "./next-fire";
+import { setPausedUntil, skipNextFireTime } from "./pause";
+import { upsertTimer } from "./upsert-timer";
+import {
+  getWallpaperUris,
+  importWallpapers,
+  removeUnusedWallpapers,
+} from "./wallpaper-files";
+
+/** The user's changes. Each rejects with a `UserFacingError`, and then changes nothing. */
+export type TimerCommands = {
+  saveTimer(draft: TimerDraft): Promise<Timer>;
+  /** Disabling a countdown cancels it. Enabling may reject with `EditRequiredError`. */
+  setTimerEnabled(timerId: string, isEnabled: boolean): Promise<Timer>;
+  deleteTimer(timerId: string): Promise<void>;
+  skipNextFire(timerId: string): Promise<Timer>;
+  /** Passes over every fire time before `date`, a local "YYYY-MM-DD". */
+  pauseTimer(timerId: string, date: string): Promise<Timer>;
+  resumeTimer(timerId: string): Promise<Timer>;
+  /** Runs every task, or only `taskId`, as a manual run. Resolves with its final entry. */
+  runTimerNow(timerId: string, taskId?: string): Promise<RunLogEntry>;
+};
+
+type Dependencies = {
+  platform: Platform;
+  timers: Repository<Timer>;
+  dispatcher: Dispatcher;
+  scheduler: Scheduler;
+  runManager: RunManager;
+  dialogQueue: DialogQueue;
+  taskExecutor: TaskExecutor;
+};
+
+export function createTimerCommands({
+  platform,
+  timers,
+  dispatcher,
+  scheduler,
+  runManager,
+  dialogQueue,
+  taskExecutor,
+}: Dependencies): TimerCommands {
+  async function readTimer(timerId: string): Promise<Timer> {
+    const timer = (await timers.read()).find(({ id }) => id === timerId);
+    if (!timer) throw new UserFacingError("This timer no longer exists.");
+    return timer;
+  }
+
+  function replaceTimer(timer: Timer): Promise<void> {
+    return timers.update((items) =>
+      items.map((item) => (item.id === timer.id ? timer : item))
+    );
+  }
+
+  function updateTimer(
+    timerId: string,
+    transform: (timer: Timer, context: TimeContext) => Timer
+  ) {
+    return dispatcher.applyChange(async () => {
+      const storedTimer = await readTimer(timerId);
+      const context = readTimeContext(platform);
+      const timer = {
+        ...transform(storedTimer, context),
+        updatedAt: formatCurrentTimestamp(context),
+      };
+      await replaceTimer(timer);
+      if (!timer.enabled) taskExecutor.stopTimerRuns(timerId);
+      return timer;
+    });
+  }
+
+  /** Applies `change`, then removes each wallpaper copy that no stored timer uses. */
+  function applyChangeWithWallpapers<Result>(
+    change: (ownedUris: Set<string>) => Promise<Result>
+  ) {
+    return dispatcher.applyChange(async () => {
+      const ownedUris = getWallpaperUris(await timers.read());
+      try {
+        return await change(ownedUris);
+      } finally {
+        await removeUnusedWallpapers(
+          ownedUris,
+          getWallpaperUris(await timers.read()),
+          platform.files
+        );
+      }
+    });
+  }
+
+  return {
+    saveTimer: (draft) =>
+      applyChangeWithWallpapers(async (ownedUris) => {
+        const tasks = await importWallpapers(
+          draft.tasks,
+          ownedUris,
+          platform.files
+        );
+        const storedTimer = (await timers.read()).find(
+          ({ id }) => id === draft.id
+        );
+        const timer = applyTimerDraft(
+          { ...draft, tasks },
+          storedTimer,
+          readTimeContext(platform)
+        );
+        await timers.update((items) => upsertTimer(items, timer));
+        return timer;
+      }),
+
+    deleteTimer: (timerId) =>
+      applyChangeWithWallpapers(async () => {
+        // After the write nothing knows this alarm. If the write fails, the step restores it.
+        await scheduler.cancel(timerId);
+        await timers.update((items) =>
+          items.filter(({ id }) => id !== timerId)
+        );
+        taskExecutor.stopTimerRuns(timerId);
+        // A dialog that cannot be removed now is still removed by its OK.
+        await dialogQueue.removeTimerDialogs(timerId).catch(ignoreError);
+      }),
+
+    setTimerEnabled: (timerId, isEnabled) =>
+      updateTimer(timerId, (timer, context) =>
+        isEnabled ?
+          enableTimer(timer, context)
+        : disableTimer(timer, "cancelled")
+      ),
+
+    skipNextFire: (timerId) => updateTimer(timerId, skipNextFireTime),
+
+    pauseTimer: (timerId, date) =>
+      updateTimer(timerId, (timer, context) =>
+        setPausedUntil(timer, `${date}T00:00`, context)
+      ),
+
+    resumeTimer: (timerId) =>
+      updateTimer(timerId, (timer, context) =>
+        setPausedUntil(timer, null, context)
+      ),
+
+    async runTimerNow(timerId, taskId) {
+      const { finalEntry } = await dispatcher.applyChange(async () => {
+        const timer = await readTimer(timerId);
+        const tasks = timer.tasks.filter(
+          ({ id }) => taskId === undefined || id === taskId
+        );
+        if (tasks.length === 0)
+          throw new UserFacingError("There is no task to run.");
+
+        const startedAt = formatCurrentTimestamp(readTimeContext(platform));
+        const record: RunRecord = {
+          kind: "manual",
+          id: platform.generateId(),
+          firedAt: startedAt,
+          startedAt,
+        };
+        await replaceTimer({ ...timer, openRuns: [...timer.openRuns, record] });
+        // The object keeps the queue from awaiting the run.
+        return { finalEntry: runManager.startRun({ ...timer, tasks }, record) };
+      });
+      return finalEntry;
+    },
+  };
+}

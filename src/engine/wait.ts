@@ -1,0 +1,33 @@
+import type { Clock } from "@/platform/clock";
+
+export type WaitOptions = {
+  clock: Clock;
+  timeoutMs: number;
+  signal?: AbortSignal;
+};
+
+/** Settles as `promise` does, or resolves null on the timeout or an abort. */
+export async function waitWithTimeout<Result>(
+  promise: Promise<Result>,
+  { clock, timeoutMs, signal }: WaitOptions
+): Promise<Result | null> {
+  let stopWaiting = () => {};
+  const interruption = new Promise<null>((resolve) => {
+    stopWaiting = () => resolve(null);
+  });
+  const cancelTimeout = clock.setTimeout(stopWaiting, timeoutMs);
+  signal?.addEventListener("abort", stopWaiting);
+  if (signal?.aborted) stopWaiting();
+
+  try {
+    return await Promise.race([promise, interruption]);
+  } finally {
+    cancelTimeout();
+    signal?.removeEventListener("abort", stopWaiting);
+  }
+}
+
+/** Resolves after `timeoutMs`, or earlier on an abort. */
+export async function waitForTimeout(options: WaitOptions): Promise<void> {
+  await waitWithTimeout(new Promise(() => {}), options);
+}
