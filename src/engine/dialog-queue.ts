@@ -8,6 +8,7 @@ import { ignoreError } from "@/utils/errors";
 import type { ActionContext } from "./actions/action";
 import { updateTaskResult } from "./runs/run-entries";
 import { readTimeContext } from "./time-context";
+import { rejectOnTimeout } from "./wait";
 
 export type DialogQueue = {
   /** Stores a dialog, or joins the pending one of the same task. */
@@ -23,9 +24,9 @@ export function createDialogQueue(
   platform: Platform,
   { pendingDialogs, runLog }: Database
 ): DialogQueue {
-  const { activities } = platform;
+  const { activities, clock } = platform;
 
-  async function updateReminder(): Promise<void> {
+  async function postOrCancelReminder(): Promise<void> {
     const [dialog] = await pendingDialogs.read();
     if (!dialog || activities.getResumedActivity() !== null) {
       await activities.cancelAlertNotification();
@@ -38,6 +39,11 @@ export function createDialogQueue(
     });
   }
 
+  /** The dialog itself is stored, so a reminder that fails loses nothing. */
+  function updateReminder(): Promise<void> {
+    return rejectOnTimeout(postOrCancelReminder(), clock).catch(ignoreError);
+  }
+
   async function removeDialogs(
     isRemoved: (dialog: PendingDialog) => boolean
   ): Promise<void> {
@@ -48,8 +54,7 @@ export function createDialogQueue(
   }
 
   return {
-    // The dialog itself is stored, so a reminder that fails loses nothing.
-    updateReminder: () => updateReminder().catch(ignoreError),
+    updateReminder,
 
     enqueueDialog: (
       { title, body },
@@ -77,7 +82,11 @@ export function createDialogQueue(
 
     async acknowledgeDialog({ taskId, runIds }) {
       const acknowledgedAt = formatCurrentTimestamp(readTimeContext(platform));
-      await removeDialogs((dialog) => dialog.taskId === taskId);
+      // A repeat that joined after the user saw the dialog needs its own OK.
+      await removeDialogs(
+        (dialog) =>
+          dialog.taskId === taskId && dialog.runIds.at(-1) === runIds.at(-1)
+      );
       // The dialog is gone even when the log cannot record the time.
       await runLog
         .update((entries) =>

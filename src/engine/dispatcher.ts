@@ -1,15 +1,22 @@
 import type { Repository } from "@/db/repository";
 import type { Timer } from "@/db/timer";
 import type { Platform } from "@/platform/platform";
+import type { TimeContext } from "@/schedule/time-zone";
 import { ignoreError } from "@/utils/errors";
 import { createObservable, type Observable } from "@/utils/observable";
+import type { PendingWork } from "@/utils/pending-work";
 import type { SerialQueue } from "@/utils/serial-queue";
 import { isPermissionGranted } from "./permission-statuses";
 import type { ProblemNotifier } from "./problem-notifier";
 import type { RunManager } from "./runs/run-manager";
 import type { Scheduler } from "./scheduler";
 import { readTimeContext } from "./time-context";
-import { advanceTimer } from "./timers/advance-timer";
+import { advanceTimer, isTimerDue } from "./timers/advance-timer";
+
+export type ChangeOptions = {
+  /** True when the change stops a timer, whose due time then must not run. */
+  stopsTimer?: boolean;
+};
 
 export type Dispatcher = {
   /**
@@ -17,8 +24,15 @@ export type Dispatcher = {
    * sets every alarm. Resolves once the runs have started, and never rejects.
    */
   dispatchDueTimers(): Promise<void>;
-  /** Applies a change to the stored timers, followed by a step that sets their alarms. */
-  applyChange<Result>(change: () => Promise<Result>): Promise<Result>;
+  /**
+   * Applies a change to the stored timers, followed by a step that sets their
+   * alarms. Times that are due at `context` are handled first, because a change
+   * that computes a new `nextFireAt` would pass over them.
+   */
+  applyChange<Result>(
+    change: (context: TimeContext) => Promise<Result>,
+    options?: ChangeOptions
+  ): Promise<Result>;
   /** Increases after each step, and so after each clock or zone change. */
   stepCount: Observable<number>;
 };
@@ -28,6 +42,7 @@ type Dependencies = {
   timers: Repository<Timer>;
   /** Serializes everything that writes `timers`. */
   timerQueue: SerialQueue;
+  pendingWork: PendingWork;
   scheduler: Scheduler;
   runManager: RunManager;
   problemNotifier: ProblemNotifier;
@@ -37,6 +52,7 @@ export function createDispatcher({
   platform,
   timers,
   timerQueue,
+  pendingWork,
   scheduler,
   runManager,
   problemNotifier,
@@ -44,11 +60,12 @@ export function createDispatcher({
   const { alarms, clock, generateId, permissions } = platform;
   const stepCount = createObservable(0);
   let hasPreviousStepFailed = false;
+  let queuedStep: Promise<void> | null = null;
 
-  async function handleDueTimers(): Promise<void> {
+  async function handleDueTimers(timeContext?: TimeContext): Promise<void> {
     const previousTimers = await timers.read();
     const context = {
-      ...readTimeContext(platform),
+      ...(timeContext ?? readTimeContext(platform)),
       bootTimeMs: clock.getBootTimeMs(),
       generateId,
     };
@@ -65,16 +82,30 @@ export function createDispatcher({
     }
   }
 
+  /** After a kill, only the retry alarm would report an open run or repeat a queued step. */
+  async function cancelRetryWhenIdle(): Promise<void> {
+    await runManager.waitUntilIdle();
+    await timerQueue.enqueue(async () => {
+      const hasOpenRun = (await timers.read()).some(
+        ({ openRuns }) => openRuns.length > 0
+      );
+      if (hasOpenRun || hasPreviousStepFailed || queuedStep) return;
+      await alarms.cancelRetry();
+    });
+  }
+
   /** The retry alarm stays set unless the step completes. */
-  async function runStep(): Promise<void> {
+  async function runStep(context?: TimeContext): Promise<void> {
     try {
       if (!(await isPermissionGranted(permissions, "exactAlarms"))) return;
       await alarms.setRetry();
-      await handleDueTimers();
-      await alarms.cancelRetry();
+      await handleDueTimers(context);
       hasPreviousStepFailed = false;
+      // A retry alarm that cannot be cancelled only causes one more step.
+      pendingWork.track(cancelRetryWhenIdle().catch(ignoreError));
     } catch {
-      if (!hasPreviousStepFailed) await problemNotifier.notifyStepFailure();
+      if (!hasPreviousStepFailed)
+        pendingWork.track(problemNotifier.notifyStepFailure());
       hasPreviousStepFailed = true;
     } finally {
       stepCount.setState(stepCount.getState() + 1);
@@ -83,14 +114,27 @@ export function createDispatcher({
 
   return {
     stepCount,
-    dispatchDueTimers: () => timerQueue.enqueue(runStep),
-    applyChange: (change) =>
+    dispatchDueTimers() {
+      // Timers that are due together deliver an alarm each, and need one step.
+      queuedStep ??= timerQueue.enqueue(() => {
+        queuedStep = null;
+        return runStep();
+      });
+      return queuedStep;
+    },
+    applyChange: (change, { stopsTimer = false } = {}) =>
       timerQueue.enqueue(async () => {
         // Covers a kill between the write and the step. It rejects while exact
         // alarms are refused, and timers still save then.
         await alarms.setRetry().catch(ignoreError);
         try {
-          return await change();
+          const storedTimers = await timers.read();
+          const context = readTimeContext(platform);
+          const hasDueTimer = storedTimers.some((timer) =>
+            isTimerDue(timer, context)
+          );
+          if (hasDueTimer && !stopsTimer) await runStep(context);
+          return await change(context);
         } finally {
           await runStep();
         }

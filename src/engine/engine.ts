@@ -35,7 +35,7 @@ export function createEngine(platform: Platform) {
   const permissionStatuses = createObservable<PermissionStatuses>({});
   const isRunLogRequested = createObservable(false);
 
-  const problemNotifier = createProblemNotifier(platform.notifier);
+  const problemNotifier = createProblemNotifier(platform);
   const database = createDatabase(platform.store, problemNotifier.notifyDamage);
   const { timers, runLog, clips, pendingDialogs } = database;
   const scheduler = createScheduler(platform.alarms, timers);
@@ -62,6 +62,7 @@ export function createEngine(platform: Platform) {
     platform,
     timers,
     timerQueue,
+    pendingWork,
     scheduler,
     runManager,
     problemNotifier,

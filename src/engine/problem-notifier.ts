@@ -1,8 +1,10 @@
 import type { StorageKey } from "@/db/database";
 import type { RunLogEntry } from "@/db/run-log-entry";
-import type { NotificationOptions, Notifier } from "@/platform/notifier";
+import type { NotificationOptions } from "@/platform/notifier";
+import type { Platform } from "@/platform/platform";
 import { ignoreError } from "@/utils/errors";
 import { formatMissedMessage } from "./runs/run-entries";
+import { rejectOnTimeout } from "./wait";
 
 const STEP_FAILURE_NOTIFICATION_ID = "step-failure";
 
@@ -22,13 +24,19 @@ export type ProblemNotifier = {
   notifyDamage(key: StorageKey): Promise<void>;
 };
 
-export function createProblemNotifier(notifier: Notifier): ProblemNotifier {
+export function createProblemNotifier({
+  clock,
+  notifier,
+}: Platform): ProblemNotifier {
   function postProblem(
     title: string,
     body: string,
     options: NotificationOptions
   ) {
-    return notifier.post(title, body, "problems", options).catch(ignoreError);
+    return rejectOnTimeout(
+      notifier.post(title, body, "problems", options),
+      clock
+    ).catch(ignoreError);
   }
 
   return {
@@ -56,9 +64,10 @@ export function createProblemNotifier(notifier: Notifier): ProblemNotifier {
 
     async notifyStepFailure() {
       // Each retry may run in a new process, which must not alert again.
-      const isShown = await notifier
-        .isShown(STEP_FAILURE_NOTIFICATION_ID)
-        .catch(() => false);
+      const isShown = await rejectOnTimeout(
+        notifier.isShown(STEP_FAILURE_NOTIFICATION_ID),
+        clock
+      ).catch(() => false);
       if (isShown) return;
       await postProblem(
         "Your timers couldn’t run",

@@ -1,4 +1,3 @@
-import { TASK_TIMEOUT_MS } from "@/constants/limits";
 import { SECOND_MS } from "@/constants/time";
 import type { Clip } from "@/db/clip";
 import type { Recording } from "@/platform/audio";
@@ -11,7 +10,7 @@ import {
   type Unsubscribe,
 } from "@/utils/observable";
 import type { ClipLibrary } from "./clips";
-import { waitForTimeout, waitWithTimeout } from "./wait";
+import { rejectOnTimeout, waitForTimeout } from "./wait";
 
 /** An activity pauses briefly while the screen turns on or another activity takes over. */
 const BACKGROUND_DEBOUNCE_MS = 2 * SECOND_MS;
@@ -67,15 +66,10 @@ export function createRecorder(
     };
   }
 
-  async function callMicrophone<Result>(
-    call: Promise<Result>
-  ): Promise<Result> {
-    const result = await waitWithTimeout(call, {
-      clock,
-      timeoutMs: TASK_TIMEOUT_MS,
-    }).catch(() => null);
-    if (result === null) throw new UserFacingError(MICROPHONE_ERROR_MESSAGE);
-    return result;
+  function callMicrophone<Result>(call: Promise<Result>): Promise<Result> {
+    return rejectOnTimeout(call, clock).catch((cause: unknown) => {
+      throw new UserFacingError(MICROPHONE_ERROR_MESSAGE, { cause });
+    });
   }
 
   async function discardRecording(recording: Recording): Promise<void> {
@@ -108,7 +102,8 @@ export function createRecorder(
       activeRecording.setState(state);
 
       try {
-        const isPrepared = (await prepare?.()) ?? true;
+        const isPrepared =
+          !prepare || (await rejectOnTimeout(prepare(), clock));
         if (!isPrepared || stopController.signal.aborted) return null;
 
         const recording = await startMicrophone();

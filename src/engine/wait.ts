@@ -1,3 +1,4 @@
+import { TASK_TIMEOUT_MS } from "@/constants/limits";
 import type { Clock } from "@/platform/clock";
 
 export type WaitOptions = {
@@ -30,4 +31,21 @@ export async function waitWithTimeout<Result>(
 /** Resolves after `timeoutMs`, or earlier on an abort. */
 export async function waitForTimeout(options: WaitOptions): Promise<void> {
   await waitWithTimeout(new Promise(() => {}), options);
+}
+
+/**
+ * Settles as the platform `call` does, or rejects after `TASK_TIMEOUT_MS`. A call
+ * that holds a queue, the speaker or the microphone needs this bound of its own.
+ */
+export async function rejectOnTimeout<Result>(
+  call: Promise<Result>,
+  clock: Clock
+): Promise<Result> {
+  const result = await waitWithTimeout(call, {
+    clock,
+    timeoutMs: TASK_TIMEOUT_MS,
+  });
+  if (result === null)
+    throw new Error(`call did not settle within ${TASK_TIMEOUT_MS} ms`);
+  return result;
 }

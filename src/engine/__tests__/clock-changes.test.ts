@@ -1,5 +1,6 @@
 import { MINUTE_MS } from "@/constants/time";
 import {
+  buildOnceSchedule,
   buildTask,
   buildWeeklySchedule,
   TIMER_ID,
@@ -82,4 +83,14 @@ describe("a daily 08:00 timer in Berlin, at 07:18", () => {
     await phone.advanceTo("2027-01-12T09:00");
     expect(getRunCount(phone)).toBe(1 + 5);
   });
+});
+
+test("a Once timer that fired on a wrong date can be switched on for the real one", async () => {
+  const phone = createTestPhone();
+  await phone.saveTimer({ schedule: buildOnceSchedule("2027-01-11", "08:00") });
+  await phone.setLocalTime("2027-01-11T08:00");
+  await phone.setLocalTime("2027-01-08T07:20");
+  await phone.advanceTo("2027-01-11T07:00");
+  await phone.getEngine().setTimerEnabled(TIMER_ID, true);
+  expect(phone.readTimer().nextFireAt).toBe("2027-01-11T08:00:00+01:00");
 });

@@ -151,6 +151,23 @@ describe("OK", () => {
     expect([...phone.readPendingDialogs(), ...phone.readRunLog()]).toEqual([]);
   });
 
+  test("leaves the dialog pending when a repeat has joined it meanwhile", async () => {
+    await fireTimer();
+    const [shownDialog] = phone.readPendingDialogs();
+    await phone.advanceTo("2027-01-09T08:00");
+    await phone.getEngine().acknowledgeDialog(shownDialog);
+    expect(phone.readPendingDialogs()).toHaveLength(1);
+  });
+
+  test("is logged although the reminder cannot be cancelled", async () => {
+    await fireTimer();
+    jest
+      .spyOn(phone.activities, "cancelAlertNotification")
+      .mockRejectedValue(new Error("refused"));
+    await acknowledgeFirstDialog();
+    expect(phone.readRunLog()[0].results[0].acknowledgedAt).toBeDefined();
+  });
+
   test("stops a 600-second ringtone that preceded the dialog", async () => {
     await fireTimer([buildTask("ringtone", { playSeconds: 600 }), dialog]);
     expect(phone.audioPlayer.getPlayingUris()).toHaveLength(1);

@@ -1,5 +1,6 @@
 import { MAX_MISSED_COUNT } from "@/constants/limits";
 import { RETRY_DELAY_MS } from "@test/fakes/fake-alarms";
+import { getIanaTimeZone } from "@test/fakes/iana-time-zone";
 import {
   addRepeat,
   buildOnceSchedule,
@@ -255,4 +256,57 @@ test("a step that is killed before its write is retried", async () => {
   expect(phone.readRunLog()).toMatchObject([
     { startedAt: "2027-01-08T08:05:00+01:00", results: [{ status: "ok" }] },
   ]);
+});
+
+test("alarms that arrive together share one step", async () => {
+  await phone.saveTimer();
+  const { stepCount } = phone.getEngine().state;
+  const previousStepCount = stepCount.getState();
+  for (let index = 0; index < 10; index++) phone.sendBroadcast();
+  await phone.settle();
+  expect(stepCount.getState()).toBe(previousStepCount + 1);
+});
+
+test("a step that is killed while it waits for another step is retried", async () => {
+  await phone.saveTimer();
+  jest.spyOn(phone.alarms, "set").mockImplementationOnce(async () => {
+    phone.setTimeZone(getIanaTimeZone("Europe/London"));
+    // The queued step's first call.
+    jest
+      .spyOn(phone.permissions, "getStatus")
+      .mockImplementationOnce(async () => phone.killProcess());
+  });
+  phone.sendBroadcast();
+  await phone.advanceBy(RETRY_DELAY_MS);
+  expect(phone.readTimer().nextFireAt).toBe("2027-01-08T08:00:00+00:00");
+});
+
+describe("a due time whose alarm has not arrived yet", () => {
+  beforeEach(async () => {
+    await phone.saveTimer();
+    phone.alarms.removeAll();
+    await phone.advanceTo("2027-01-08T08:00");
+  });
+
+  test.each([
+    [
+      "a change of schedule",
+      () => phone.saveTimer({ schedule: buildWeeklySchedule("08:00", [5, 6]) }),
+    ],
+    ["a skip", () => phone.getEngine().skipNextFire(TIMER_ID)],
+    ["a resume", () => phone.getEngine().resumeTimer(TIMER_ID)],
+  ])("runs before %s", async (_name, changeTimer) => {
+    await changeTimer();
+    await phone.settle();
+    expect(getRunCount()).toBe(1);
+  });
+
+  test.each([
+    ["disabled", () => phone.getEngine().setTimerEnabled(TIMER_ID, false)],
+    ["deleted", () => phone.getEngine().deleteTimer(TIMER_ID)],
+  ])("does not run when its timer is %s", async (_name, stopTimer) => {
+    await stopTimer();
+    await phone.settle();
+    expect(phone.readRunLog()).toEqual([]);
+  });
 });

@@ -85,7 +85,6 @@ describe("a run in progress", () => {
   describe("whose process is killed", () => {
     beforeEach(async () => {
       phone.killProcess();
-      phone.sendBroadcast();
       await phone.advanceBy(RETRY_DELAY_MS);
     });
 
@@ -198,13 +197,11 @@ describe("Run now", () => {
 
 test("Test reports its result and writes no log entry", async () => {
   const onResult = jest.fn();
-  await phone
-    .getEngine()
-    .testTask({
-      task: buildTask("notification"),
-      timerName: "Morning",
-      onResult,
-    }).completion;
+  await phone.getEngine().testTask({
+    task: buildTask("notification"),
+    timerName: "Morning",
+    onResult,
+  }).completion;
   expect(onResult).toHaveBeenCalledWith({ status: "ok", message: "Posted" });
   expect(phone.readRunLog()).toEqual([]);
 });

@@ -2,7 +2,7 @@ import { ANDROID_14_API_LEVEL } from "@/constants/api-levels";
 import type { Platform } from "@/platform/platform";
 import { isPermissionGranted } from "../permission-statuses";
 import type { Action } from "./action";
-import { postTaskShortcut } from "./results";
+import { postTaskShortcut, STOPPED_RESULT } from "./results";
 
 export function createAppControlAction({
   activities,
@@ -18,6 +18,7 @@ export function createAppControlAction({
     const canStartActivity =
       activities.getResumedActivity() !== null ||
       (await isPermissionGranted(permissions, "overlay"));
+    if (context.signal.aborted) return STOPPED_RESULT;
     if (!canStartActivity) {
       const result = await postTaskShortcut(
         notifier,
@@ -30,7 +31,11 @@ export function createAppControlAction({
     return { status: "ok", message: `Asked Android to open ${label}` };
   };
 
-  const closeApp: Action<"appControl"> = async ({ packageName, label }) => {
+  const closeApp: Action<"appControl"> = async (
+    { packageName, label },
+    { signal }
+  ) => {
+    if (signal.aborted) return STOPPED_RESULT;
     if (device.apiLevel >= ANDROID_14_API_LEVEL) {
       return {
         status: "skipped",

@@ -1,7 +1,7 @@
 import type { Platform } from "@/platform/platform";
 import { isPermissionGranted } from "../permission-statuses";
 import type { Action } from "./action";
-import { createPermissionFailure } from "./results";
+import { createPermissionFailure, STOPPED_RESULT } from "./results";
 
 const MAX_SYSTEM_BRIGHTNESS = 255;
 
@@ -9,10 +9,11 @@ export function createBrightnessAction({
   device,
   permissions,
 }: Platform): Action<"brightness"> {
-  return async ({ level }) => {
+  return async ({ level }, { signal }) => {
     if (!(await isPermissionGranted(permissions, "writeSettings"))) {
       return createPermissionFailure("writeSettings");
     }
+    if (signal.aborted) return STOPPED_RESULT;
 
     const value =
       level === "auto" ? level : (

@@ -9,6 +9,7 @@ import { isPermissionGranted } from "../permission-statuses";
 import type { Recorder } from "../recorder";
 import type { Action } from "./action";
 import type { EffectChannel } from "./effect-channel";
+import { getMediaVolume } from "./media-volume";
 import { playAudio } from "./play-audio";
 import {
   createPermissionFailure,
@@ -37,7 +38,7 @@ export function createRecordPlayAction(
     }
 
     return speaker.startEffect(context.signal, async (signal, report) => {
-      const isMuted = (await platform.device.getVolume("media")).index === 0;
+      const isMuted = (await getMediaVolume(platform)).index === 0;
       if (isMuted)
         return report({
           status: "failed",

@@ -1,25 +1,24 @@
 import { SECOND_MS } from "@/constants/time";
 import type { Platform } from "@/platform/platform";
-import { ignoreError, UserFacingError } from "@/utils/errors";
+import { UserFacingError } from "@/utils/errors";
 import type { Action } from "./action";
 import type { EffectChannel } from "./effect-channel";
+import { getMediaVolume, requestMediaVolume } from "./media-volume";
 import { playAudio } from "./play-audio";
 
 export function createRingtoneAction(
   platform: Platform,
   speaker: EffectChannel
 ): Action<"ringtone"> {
-  const { device } = platform;
-
   /** Returns the percentage in force afterwards, since Android may refuse or cap it. */
   async function setMediaVolume(
     volumePct: number,
     maxIndex: number
   ): Promise<number> {
     const requestedIndex = Math.ceil((volumePct * maxIndex) / 100);
-    await device.setVolume("media", requestedIndex).catch(ignoreError);
+    await requestMediaVolume(platform, requestedIndex);
 
-    const { index } = await device.getVolume("media");
+    const { index } = await getMediaVolume(platform);
     if (index === requestedIndex) return volumePct;
     if (index === 0)
       throw new UserFacingError(
@@ -30,7 +29,7 @@ export function createRingtoneAction(
 
   return ({ uri, title, volumePct, playSeconds }, context) =>
     speaker.startEffect(context.signal, async (signal, report) => {
-      const previousVolume = await device.getVolume("media");
+      const previousVolume = await getMediaVolume(platform);
       try {
         const actualVolumePct = await setMediaVolume(
           volumePct,
@@ -49,9 +48,7 @@ export function createRingtoneAction(
             }),
         });
       } finally {
-        await device
-          .setVolume("media", previousVolume.index)
-          .catch(ignoreError);
+        await requestMediaVolume(platform, previousVolume.index);
       }
     });
 }

@@ -1,17 +1,18 @@
 import { ANDROID_10_API_LEVEL } from "@/constants/api-levels";
 import type { Platform } from "@/platform/platform";
 import type { Action } from "./action";
-import { confirmPosted, SHORTCUT_RESULT } from "./results";
+import { confirmPosted, SHORTCUT_RESULT, STOPPED_RESULT } from "./results";
 
 export function createWifiAction({
   device,
   notifier,
 }: Platform): Action<"wifi"> {
-  return async ({ on }, { timerName }) => {
+  return async ({ on }, { timerName, signal }) => {
     const state = on ? "on" : "off";
     if ((await device.isWifiEnabled()) === on) {
       return { status: "ok", message: `Wi-Fi was already ${state}` };
     }
+    if (signal.aborted) return STOPPED_RESULT;
     if (
       device.apiLevel < ANDROID_10_API_LEVEL &&
       (await device.setWifiEnabled(on))

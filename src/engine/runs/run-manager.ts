@@ -6,7 +6,7 @@ import {
 } from "@/db/run-log-entry";
 import type { Timer } from "@/db/timer";
 import { ignoreError } from "@/utils/errors";
-import type { PendingWork } from "@/utils/pending-work";
+import { createPendingWork, type PendingWork } from "@/utils/pending-work";
 import type { SerialQueue } from "@/utils/serial-queue";
 import type { ProblemNotifier } from "../problem-notifier";
 import {
@@ -29,6 +29,8 @@ export type RunManager = {
   recoverRuns(timers: readonly Timer[]): void;
   /** Starts each unowned record. Call `recoverRuns` with the earlier state first. */
   startNewRuns(timers: readonly Timer[]): void;
+  /** Resolves when each owned record is closed, or its closing write has failed. */
+  waitUntilIdle(): Promise<void>;
 };
 
 type Dependencies = {
@@ -51,6 +53,11 @@ export function createRunManager({
   const ownedRunIds = new Set<string>();
   const runningTimerIds = new Set<string>();
   const finishedEntries = new Map<string, RunLogEntry>();
+  const pendingRuns = createPendingWork();
+
+  function trackRun<Result>(run: Promise<Result>): Promise<Result> {
+    return pendingWork.track(pendingRuns.track(run));
+  }
 
   function getUnownedRuns(timers: readonly Timer[]) {
     return timers.flatMap((timer) =>
@@ -137,11 +144,12 @@ export function createRunManager({
 
   function startRun(timer: Timer, record: RunRecord): Promise<RunLogEntry> {
     ownedRunIds.add(record.id);
-    return pendingWork.track(executeRun(timer, record).then(finishRun));
+    return trackRun(executeRun(timer, record).then(finishRun));
   }
 
   return {
     startRun,
+    waitUntilIdle: pendingRuns.waitUntilIdle,
     startNewRuns(timers) {
       for (const { timer, record } of getUnownedRuns(timers))
         startRun(timer, record);
@@ -151,7 +159,7 @@ export function createRunManager({
         createRunEntry(timer, record)
       );
       for (const entry of entries) ownedRunIds.add(entry.id);
-      pendingWork.track(finishInterruptedRuns(entries));
+      trackRun(finishInterruptedRuns(entries));
     },
   };
 }

@@ -22,13 +22,9 @@ export type StepContext = TimeContext & {
  * to run and for those missed. Returns the same object when nothing changes.
  */
 export function advanceTimer(timer: Timer, context: StepContext): Timer {
-  if (timer.nextFireAt === null) return timer;
-
-  const pendingMs =
-    timer.mode === "countdown" ?
-      getPendingEndMs(timer, context)
-    : resolveLocalDateTime(timer.nextFireAt, context.timeZone);
   const correctedTimer = clearWrongLastFiredAt(timer, context);
+  const pendingMs = getPendingMs(timer, context);
+  if (pendingMs === null) return correctedTimer;
 
   if (pendingMs > context.nowMs) {
     // A clock that was set back can put an earlier time ahead of the pending one.
@@ -44,6 +40,19 @@ export function advanceTimer(timer: Timer, context: StepContext): Timer {
   return fireTime === undefined ?
       disableTimer(firedTimer, "finished")
     : setNextFireTime(firedTimer, fireTime, context);
+}
+
+export function isTimerDue(timer: Timer, context: TimeContext): boolean {
+  const pendingMs = getPendingMs(timer, context);
+  return pendingMs !== null && pendingMs <= context.nowMs;
+}
+
+/** Resolves `nextFireAt` in the current zone. Returns null for a disabled timer. */
+function getPendingMs(timer: Timer, context: TimeContext): number | null {
+  if (timer.nextFireAt === null) return null;
+  return timer.mode === "countdown" ?
+      getPendingEndMs(timer, context)
+    : resolveLocalDateTime(timer.nextFireAt, context.timeZone);
 }
 
 /** Left in place, a `lastFiredAt` from a wrong date would suppress times as it nears. */

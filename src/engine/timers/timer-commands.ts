@@ -5,11 +5,10 @@ import type { Platform } from "@/platform/platform";
 import { formatCurrentTimestamp, type TimeContext } from "@/schedule/time-zone";
 import { ignoreError, UserFacingError } from "@/utils/errors";
 import type { DialogQueue } from "../dialog-queue";
-import type { Dispatcher } from "../dispatcher";
+import type { ChangeOptions, Dispatcher } from "../dispatcher";
 import type { RunManager } from "../runs/run-manager";
 import type { TaskExecutor } from "../runs/task-executor";
 import type { Scheduler } from "../scheduler";
-import { readTimeContext } from "../time-context";
 import { applyTimerDraft } from "./apply-draft";
 import { enableTimer } from "./enable-timer";
 import { disableTimer } from "./next-fire";
@@ -68,11 +67,11 @@ export function createTimerCommands({
 
   function updateTimer(
     timerId: string,
-    transform: (timer: Timer, context: TimeContext) => Timer
+    transform: (timer: Timer, context: TimeContext) => Timer,
+    options?: ChangeOptions
   ) {
-    return dispatcher.applyChange(async () => {
+    return dispatcher.applyChange(async (context) => {
       const storedTimer = await readTimer(timerId);
-      const context = readTimeContext(platform);
       const timer = {
         ...transform(storedTimer, context),
         updatedAt: formatCurrentTimestamp(context),
@@ -80,17 +79,18 @@ export function createTimerCommands({
       await replaceTimer(timer);
       if (!timer.enabled) taskExecutor.stopTimerRuns(timerId);
       return timer;
-    });
+    }, options);
   }
 
   /** Applies `change`, then removes each wallpaper copy that no stored timer uses. */
   function applyChangeWithWallpapers<Result>(
-    change: (ownedUris: Set<string>) => Promise<Result>
+    change: (context: TimeContext, ownedUris: Set<string>) => Promise<Result>,
+    options?: ChangeOptions
   ) {
-    return dispatcher.applyChange(async () => {
+    return dispatcher.applyChange(async (context) => {
       const ownedUris = getWallpaperUris(await timers.read());
       try {
-        return await change(ownedUris);
+        return await change(context, ownedUris);
       } finally {
         await removeUnusedWallpapers(
           ownedUris,
@@ -98,12 +98,12 @@ export function createTimerCommands({
           platform.files
         );
       }
-    });
+    }, options);
   }
 
   return {
     saveTimer: (draft) =>
-      applyChangeWithWallpapers(async (ownedUris) => {
+      applyChangeWithWallpapers(async (context, ownedUris) => {
         const tasks = await importWallpapers(
           draft.tasks,
           ownedUris,
@@ -115,30 +115,33 @@ export function createTimerCommands({
         const timer = applyTimerDraft(
           { ...draft, tasks },
           storedTimer,
-          readTimeContext(platform)
+          context
         );
         await timers.update((items) => upsertTimer(items, timer));
         return timer;
       }),
 
     deleteTimer: (timerId) =>
-      applyChangeWithWallpapers(async () => {
-        // After the write nothing knows this alarm. If the write fails, the step restores it.
-        await scheduler.cancel(timerId);
-        await timers.update((items) =>
-          items.filter(({ id }) => id !== timerId)
-        );
-        taskExecutor.stopTimerRuns(timerId);
-        // A dialog that cannot be removed now is still removed by its OK.
-        await dialogQueue.removeTimerDialogs(timerId).catch(ignoreError);
-      }),
+      applyChangeWithWallpapers(
+        async () => {
+          // After the write nothing knows this alarm. If the write fails, the step restores it.
+          await scheduler.cancel(timerId);
+          await timers.update((items) =>
+            items.filter(({ id }) => id !== timerId)
+          );
+          taskExecutor.stopTimerRuns(timerId);
+          // A dialog that cannot be removed now is still removed by its OK.
+          await dialogQueue.removeTimerDialogs(timerId).catch(ignoreError);
+        },
+        { stopsTimer: true }
+      ),
 
     setTimerEnabled: (timerId, isEnabled) =>
-      updateTimer(timerId, (timer, context) =>
-        isEnabled ?
-          enableTimer(timer, context)
-        : disableTimer(timer, "cancelled")
-      ),
+      isEnabled ?
+        updateTimer(timerId, enableTimer)
+      : updateTimer(timerId, (timer) => disableTimer(timer, "cancelled"), {
+          stopsTimer: true,
+        }),
 
     skipNextFire: (timerId) => updateTimer(timerId, skipNextFireTime),
 
@@ -153,7 +156,7 @@ export function createTimerCommands({
       ),
 
     async runTimerNow(timerId, taskId) {
-      const { finalEntry } = await dispatcher.applyChange(async () => {
+      const { finalEntry } = await dispatcher.applyChange(async (context) => {
         const timer = await readTimer(timerId);
         const tasks = timer.tasks.filter(
           ({ id }) => taskId === undefined || id === taskId
@@ -161,7 +164,7 @@ export function createTimerCommands({
         if (tasks.length === 0)
           throw new UserFacingError("There is no task to run.");
 
-        const startedAt = formatCurrentTimestamp(readTimeContext(platform));
+        const startedAt = formatCurrentTimestamp(context);
         const record: RunRecord = {
           kind: "manual",
           id: platform.generateId(),

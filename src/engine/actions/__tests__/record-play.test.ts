@@ -14,14 +14,12 @@ let previousClip;
 beforeEach(async () => {
   phone = createTestPhone();
   const { signal } = new AbortController();
-  phone
-    .openApp()
-    .engine.recordClip({
-      clipId: "clip-1",
-      timerName: null,
-      maxSeconds: 3,
-      signal,
-    });
+  phone.openApp().engine.recordClip({
+    clipId: "clip-1",
+    timerName: null,
+    maxSeconds: 3,
+    signal,
+  });
   await phone.advanceBy(3000);
   [previousClip] = phone.readClips();
 });
