@@ -21,6 +21,7 @@ jest.mock("@react-native-async-storage/async-storage", () =>
     "@react-native-async-storage/async-storage/jest/async-storage-mock"
   )
 );
+jest.mock("@react-native-community/datetimepicker", () => ({}));
 jest.mock("expo-audio", () => ({ RecordingPresets: {} }));
 jest.mock("expo-contacts", () => ({}));
 jest.mock("expo-crypto", () => ({
