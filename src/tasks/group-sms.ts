@@ -10,6 +10,7 @@ import type { TaskDefinition } from "./task-definition";
 
 export const MAX_RECIPIENT_COUNT = 50;
 export const MAX_SMS_BODY_LENGTH = 1000;
+export const RECIPIENT_LIMIT_MESSAGE = `A group text goes to ${MAX_RECIPIENT_COUNT} people at most. Remove some first.`;
 
 const recipientSchema = v.object({
   /** Empty for a typed number. */
@@ -36,15 +37,20 @@ export function mergeRecipients(recipients: Recipient[]): Recipient[] {
   return [...recipientsByNumber.values()];
 }
 
+/** Splits typed or pasted `text` at commas, semicolons and line breaks. Validates nothing. */
+export function parseTypedRecipients(text: string): Recipient[] {
+  return text
+    .split(/[,;\n]/)
+    .filter((number) => number.trim() !== "")
+    .map((number) => ({ name: "", number }));
+}
+
 const paramsSchema = v.object({
   recipients: v.pipe(
     v.array(recipientSchema),
     v.transform(mergeRecipients),
     v.nonEmpty("Add at least one recipient."),
-    v.maxLength(
-      MAX_RECIPIENT_COUNT,
-      `A group text goes to ${MAX_RECIPIENT_COUNT} people at most. Remove some.`
-    )
+    v.maxLength(MAX_RECIPIENT_COUNT, RECIPIENT_LIMIT_MESSAGE)
   ),
   body: v.pipe(
     createTextSchema(MAX_SMS_BODY_LENGTH),

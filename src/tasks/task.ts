@@ -72,6 +72,11 @@ export function validateTask<Type extends TaskType>(
   return getFieldErrors(TASK_DEFINITIONS[task.type].paramsSchema, task.params);
 }
 
+/** Returns a valid `task` with its text trimmed and its phone numbers normalized. */
+export function normalizeTask(task: Task): Task {
+  return v.parse(taskSchema, task);
+}
+
 export function formatTaskTitle<Type extends TaskType>(
   task: Task<Type>
 ): string {

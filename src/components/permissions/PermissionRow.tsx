@@ -1,0 +1,73 @@
+import {
+  PERMISSION_LABELS,
+  type PermissionName,
+} from "@/constants/permissions";
+import {
+  usePermissionStatuses,
+  useTimerSelection,
+} from "@/context/engine-state";
+import {
+  getTimersNeedingPermission,
+  isPermissionMissing,
+} from "@/engine/permission-statuses";
+import { useRequestPermission } from "@/hooks/use-request-permission";
+import { formatList } from "@/utils/text";
+import { AppText } from "../AppText";
+import { Button } from "../Button";
+import { IconTile } from "../IconTile";
+import { ListItem } from "../ListItem";
+import { StatusLine } from "../StatusLine";
+import { getRequestLabel, PERMISSION_TEXTS } from "./permission-text";
+
+const MAX_TIMER_NAME_COUNT = 3;
+
+type PermissionRowProps = {
+  name: PermissionName;
+  /** Missing, and needed now. */
+  isUrgent: boolean;
+  /** Replaces the list of timers, for a permission that concerns them all. */
+  usage?: string;
+};
+
+export function PermissionRow({ name, isUrgent, usage }: PermissionRowProps) {
+  const status = usePermissionStatuses()[name];
+  const requestPermission = useRequestPermission();
+  const timerNames = useTimerSelection((timers) =>
+    getTimersNeedingPermission(timers, name).map((timer) => timer.name)
+  );
+  const { icon, purpose } = PERMISSION_TEXTS[name];
+  const buttonLabel = getRequestLabel(status);
+
+  return (
+    <ListItem
+      leading={<IconTile icon={icon} tone={isUrgent ? "accent" : "neutral"} />}
+      title={PERMISSION_LABELS[name]}
+      trailing={
+        isPermissionMissing(status) ?
+          <Button
+            label={buttonLabel}
+            aria-label={`${buttonLabel}: ${PERMISSION_LABELS[name]}`}
+            variant={isUrgent ? "primary" : "secondary"}
+            isCompact
+            onPress={() => requestPermission(name)}
+          />
+        : status === "granted" && (
+            <StatusLine icon="check" color="success" text="Granted" />
+          )
+      }
+    >
+      <AppText variant="caption" color="secondary">
+        {purpose}
+      </AppText>
+      <AppText variant="caption" color={isUrgent ? "accent" : "tertiary"}>
+        {usage ?? formatUsage(timerNames)}
+      </AppText>
+    </ListItem>
+  );
+}
+
+function formatUsage(timerNames: string[]): string {
+  return timerNames.length === 0 ?
+      "Not needed yet"
+    : `Needed by ${formatList(timerNames, MAX_TIMER_NAME_COUNT)}`;
+}

@@ -1,0 +1,130 @@
+import { useState } from "react";
+import { useLoadStatus } from "@/context/engine-state";
+import { useEngine, usePlatform } from "@/context/services";
+import { useClipOptions } from "@/hooks/use-clip-options";
+import {
+  recordPlayDefinition,
+  type RecordPlayParams,
+} from "@/tasks/record-play";
+import { Card } from "../Card";
+import { Field } from "../fields/Field";
+import { NumberField } from "../fields/NumberField";
+import { IconTile } from "../IconTile";
+import { ListItem } from "../ListItem";
+import { Notice } from "../Notice";
+import { type Option, OptionList } from "../OptionList";
+import { ClipList } from "./ClipList";
+import { ClipRecorder } from "./ClipRecorder";
+import type { TaskFormProps } from "./task-form-props";
+
+const ACTION_OPTIONS: Option<RecordPlayParams["action"]>[] = [
+  {
+    value: "play",
+    icon: "play",
+    label: "Play a clip",
+    description: "One that you record beforehand",
+  },
+  {
+    value: "record",
+    icon: "microphone",
+    label: "Record a clip",
+    description: "When the timer fires, always on screen",
+  },
+];
+
+export function RecordPlayForm({
+  params,
+  errors,
+  onChange,
+}: TaskFormProps<"recordPlay">) {
+  const engine = useEngine();
+  const { generateId } = usePlatform();
+  const status = useLoadStatus("clips");
+  const clipOptions = useClipOptions();
+  const [newClipId] = useState(() => generateId());
+
+  const isRecording = params.action === "record";
+  const isKnownClip = clipOptions.some(
+    ({ clipId }) => clipId === params.clipId
+  );
+  const newClipOption = {
+    clipId: isKnownClip ? newClipId : params.clipId,
+    timerNames: [],
+  };
+  const options = isRecording ? [newClipOption, ...clipOptions] : clipOptions;
+  const selectClip = (clipId: string) => onChange({ clipId });
+
+  // Recording starts on a new clip, so that it replaces none unless the user chooses to.
+  function changeAction(action: RecordPlayParams["action"]) {
+    if (action === params.action) return;
+    if (action === "record") onChange({ action, clipId: newClipId });
+    else
+      onChange({
+        ...recordPlayDefinition.defaultParams,
+        action,
+        clipId: isKnownClip ? params.clipId : "",
+      });
+  }
+
+  return (
+    <>
+      <OptionList
+        options={ACTION_OPTIONS}
+        value={params.action}
+        onChange={changeAction}
+      />
+      {isRecording && (
+        <NumberField
+          label="Record for"
+          unit="sec"
+          initialValue={params.recordSeconds}
+          error={errors.recordSeconds}
+          onChange={(recordSeconds) => onChange({ recordSeconds })}
+        />
+      )}
+      <Field
+        label={isRecording ? "Save as" : "Clips"}
+        hint={
+          isRecording ?
+            "Each run, and Test, replaces the chosen clip with the new recording."
+          : undefined
+        }
+        error={errors.clipId}
+      >
+        {status === "error" && (
+          <Notice
+            tone="error"
+            message="Your clips couldn’t be read."
+            action={{ label: "Retry", onPress: engine.refreshState }}
+          />
+        )}
+        {status === "ready" &&
+          !isRecording &&
+          !isKnownClip &&
+          params.clipId !== "" && (
+            <Notice
+              tone="accent"
+              message="This task’s clip was deleted. Choose or record another."
+            />
+          )}
+        {options.length > 0 && (
+          <ClipList
+            options={options}
+            selectedClipId={params.clipId}
+            onSelect={selectClip}
+          />
+        )}
+        {options.length === 0 && status !== "error" && (
+          <Card>
+            <ListItem
+              leading={<IconTile icon="microphone-lines" />}
+              title={status === "loading" ? "Loading clips…" : "No clips yet"}
+              subtitle="Tap Record to make one."
+            />
+          </Card>
+        )}
+      </Field>
+      {!isRecording && <ClipRecorder onRecorded={selectClip} />}
+    </>
+  );
+}
