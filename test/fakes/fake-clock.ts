@@ -53,6 +53,7 @@ export function createFakeClock(startMs: number) {
 
   return {
     ...clock,
+    getElapsedMs: () => elapsedMs,
     getTimeoutCount: () => timeouts.size,
     /** Runs each timeout that falls due, in order, and lets its promises settle. */
     async advanceBy(durationMs: number): Promise<void> {

@@ -82,9 +82,10 @@ export function createFakePhone<PhoneClock extends AdjustableClock>(
   /** Returns the running process, and starts one if there is none. */
   function getProcess(): AppProcess {
     if (appProcess) return appProcess;
-    const fakeProcess = createFakeProcess(services, (...call) =>
-      calls.emit(call)
-    );
+    const fakeProcess = createFakeProcess(services, (...call) => {
+      // Observers kill or call the process, which is impossible until it has started.
+      if (appProcess) calls.emit(call);
+    });
     appProcess = { ...fakeProcess, engine: createEngine(fakeProcess.platform) };
     return appProcess;
   }

@@ -1,6 +1,7 @@
 import * as fc from "fast-check";
 import { DAY_MS, MINUTE_MS } from "@/constants/time";
 import { getIanaTimeZone } from "@test/fakes/iana-time-zone";
+import { scanFireTimes } from "@test/support/reference-fire-times";
 import { formatIsoDate, formatIsoTime } from "../calendar";
 import { getNextFireTimes } from "../fire-times";
 import { getLocalMs, resolveLocalMs } from "../time-zone";
@@ -65,61 +66,6 @@ const schedules = fc
   .tuple(modeFields, times, repeatFields)
   .map(([mode, time, repeat]) => ({ ...mode, time, ...repeat }))
   .filter((schedule) => Object.keys(validateSchedule(schedule)).length === 0);
-
-function matchesDate(schedule, date) {
-  const day = date.getUTCDate();
-  const monthLength = new Date(
-    Date.UTC(date.getUTCFullYear(), date.getUTCMonth() + 1, 0)
-  ).getUTCDate();
-  const matchesWeekday = schedule.weekdays?.includes(date.getUTCDay() || 7);
-
-  if (schedule.mode === "once")
-    return date.toISOString().startsWith(schedule.date);
-  if (schedule.mode === "weekly") return matchesWeekday;
-  if (schedule.mode === "everyNDays") {
-    const elapsedDays = (date - Date.parse(schedule.startDate)) / DAY_MS;
-    return elapsedDays >= 0 && elapsedDays % schedule.everyNDays === 0;
-  }
-  if (!schedule.months.includes(date.getUTCMonth() + 1)) return false;
-  if (schedule.monthSubMode === "days") {
-    return schedule.monthDays.some(
-      (monthDay) => day === (monthDay === -1 ? monthLength : monthDay)
-    );
-  }
-  return (
-    matchesWeekday &&
-    schedule.monthWeeks.some((week) =>
-      week === -1 ? day + 7 > monthLength : week === Math.ceil(day / 7)
-    )
-  );
-}
-
-/** The reference: tests every day, and resolves every time of each matching one. */
-function scanFireTimes(schedule, afterEpochMs, untilEpochMs, timeZone) {
-  const fireTimes = new Set();
-  for (
-    let dayMs = afterEpochMs - 2 * DAY_MS;
-    dayMs < untilEpochMs + 2 * DAY_MS;
-    dayMs += DAY_MS
-  ) {
-    const date = formatIsoDate(dayMs);
-    if (!matchesDate(schedule, new Date(date))) continue;
-    const lastMs = Date.parse(
-      `${date}T${schedule.repeatEndTime ?? schedule.time}Z`
-    );
-    const intervalMs = (schedule.repeatIntervalMin ?? 1) * MINUTE_MS;
-    for (
-      let localMs = Date.parse(`${date}T${schedule.time}Z`);
-      localMs <= lastMs;
-      localMs += intervalMs
-    ) {
-      fireTimes.add(resolveLocalMs(localMs, timeZone));
-    }
-  }
-  return [...fireTimes]
-    .filter((time) => time > afterEpochMs && time <= untilEpochMs)
-    .sort((a, b) => a - b);
-}
 
 test("the result equals a day-by-day scan", () => {
   fc.assert(
