@@ -8,9 +8,14 @@ export type CalendarDate = { year: number; month: number; day: number };
 export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 export const MONTHS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12];
 
+/** The days of a common year that precede each month. */
+const DAYS_BEFORE_MONTH = [
+  0, 31, 59, 90, 120, 151, 181, 212, 243, 273, 304, 334,
+];
+
 /** Returns a remainder from 0 to `divisor` - 1, also for a negative `dividend`. */
 export function getModulo(dividend: number, divisor: number): number {
-  return ((dividend % divisor) + divisor) % divisor;
+  return dividend - Math.floor(dividend / divisor) * divisor;
 }
 
 export function getEpochDay(localMs: number): number {
@@ -19,7 +24,24 @@ export function getEpochDay(localMs: number): number {
 
 /** Returns the epoch day of the 1st. A `month` above 12 continues into later years. */
 export function getMonthStartDay(year: number, month: number): number {
-  return Date.UTC(year, month - 1) / DAY_MS;
+  const fullYear = year + Math.floor((month - 1) / 12);
+  const monthIndex = getModulo(month - 1, 12);
+  const lastFebruaryYear = monthIndex < 2 ? fullYear - 1 : fullYear;
+  const leapDayCount = countLeapYears(lastFebruaryYear) - countLeapYears(1969);
+  return (
+    (fullYear - 1970) * 365 +
+    (DAYS_BEFORE_MONTH[monthIndex] ?? NaN) +
+    leapDayCount
+  );
+}
+
+/** Counts from year 1 through `lastYear`. */
+function countLeapYears(lastYear: number): number {
+  return (
+    Math.floor(lastYear / 4) -
+    Math.floor(lastYear / 100) +
+    Math.floor(lastYear / 400)
+  );
 }
 
 export function getMonthLength(year: number, month: number): number {

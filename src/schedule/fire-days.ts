@@ -5,6 +5,7 @@ import {
   getWeekday,
   parseIsoDate,
 } from "./calendar";
+import { insertUnique } from "./insert-unique";
 import {
   type CalendarSchedule,
   LAST_IN_MONTH,
@@ -14,49 +15,68 @@ import {
 /** 29 February is the rarest day: eight years can pass between two of them. */
 const MAX_SEARCH_MONTH_COUNT = 8 * 12;
 
-/** Returns the first epoch day from `fromDay` on which `schedule` fires, if any. */
-export function findFireDay(
+/** Receives an epoch day, and returns whether to continue with the next one. */
+type DayVisitor = (day: number) => boolean;
+
+/** Visits the days from `fromDay` on which `schedule` fires, in ascending order. */
+export function visitFireDays(
   schedule: CalendarSchedule,
-  fromDay: number
-): number | null {
+  fromDay: number,
+  visitDay: DayVisitor
+): void {
   switch (schedule.mode) {
     case "once": {
       const day = parseIsoDate(schedule.date);
-      return day >= fromDay ? day : null;
+      if (day >= fromDay) visitDay(day);
+      return;
     }
     case "weekly":
-      return findEarliestDay(
-        schedule.weekdays.map((weekday) => findWeekday(weekday, fromDay)),
-        fromDay
-      );
+      return visitWeekdays(schedule.weekdays, fromDay, visitDay);
     case "everyNDays": {
       const startDay = parseIsoDate(schedule.startDate);
-      if (startDay >= fromDay) return startDay;
-      return fromDay + getModulo(startDay - fromDay, schedule.everyNDays);
+      let day = Math.max(
+        startDay,
+        fromDay + getModulo(startDay - fromDay, schedule.everyNDays)
+      );
+      while (visitDay(day)) day += schedule.everyNDays;
+      return;
     }
     case "yearlyMonth":
-      return findYearlyFireDay(schedule, fromDay);
+      return visitYearlyFireDays(schedule, fromDay, visitDay);
   }
 }
 
-function findYearlyFireDay(
+function visitWeekdays(
+  weekdays: number[],
+  fromDay: number,
+  visitDay: DayVisitor
+): void {
+  if (weekdays.length === 0) return;
+  let weekday = getWeekday(fromDay);
+  for (let day = fromDay; ; day++) {
+    if (weekdays.includes(weekday) && !visitDay(day)) return;
+    weekday = (weekday % 7) + 1;
+  }
+}
+
+function visitYearlyFireDays(
   schedule: YearlySchedule,
-  fromDay: number
-): number | null {
+  fromDay: number,
+  visitDay: DayVisitor
+): void {
   const { year, month: firstMonth } = getCalendarDate(fromDay);
-  const lastMonth = firstMonth + MAX_SEARCH_MONTH_COUNT;
+  let lastMonth = firstMonth + MAX_SEARCH_MONTH_COUNT;
 
   for (let month = firstMonth; month <= lastMonth; month++) {
     if (!schedule.months.includes(((month - 1) % 12) + 1)) continue;
-    const day = findEarliestDay(
-      getFireDaysInMonth(schedule, year, month),
-      fromDay
-    );
-    if (day !== null) return day;
+    for (const day of getFireDaysInMonth(schedule, year, month)) {
+      if (day >= fromDay && !visitDay(day)) return;
+      lastMonth = month + MAX_SEARCH_MONTH_COUNT;
+    }
   }
-  return null;
 }
 
+/** Returns ascending epoch days. */
 function getFireDaysInMonth(
   schedule: YearlySchedule,
   year: number,
@@ -64,19 +84,22 @@ function getFireDaysInMonth(
 ): number[] {
   const firstDay = getMonthStartDay(year, month);
   const lastDay = getMonthStartDay(year, month + 1) - 1;
+  const days: number[] = [];
 
   if (schedule.monthSubMode === "days") {
-    return schedule.monthDays
-      .map((day) => (day === LAST_IN_MONTH ? lastDay : firstDay + day - 1))
-      .filter((day) => day <= lastDay);
+    for (const monthDay of schedule.monthDays) {
+      const day =
+        monthDay === LAST_IN_MONTH ? lastDay : firstDay + monthDay - 1;
+      if (day <= lastDay) insertUnique(days, day);
+    }
+    return days;
   }
 
-  const days = [];
   for (const week of schedule.monthWeeks) {
     const weekStartDay =
       week === LAST_IN_MONTH ? lastDay - 6 : firstDay + (week - 1) * 7;
     for (const weekday of schedule.weekdays) {
-      days.push(findWeekday(weekday, weekStartDay));
+      insertUnique(days, findWeekday(weekday, weekStartDay));
     }
   }
   return days;
@@ -84,14 +107,4 @@ function getFireDaysInMonth(
 
 function findWeekday(weekday: number, fromDay: number): number {
   return fromDay + getModulo(weekday - getWeekday(fromDay), 7);
-}
-
-function findEarliestDay(days: number[], fromDay: number): number | null {
-  let earliestDay = null;
-  for (const day of days) {
-    if (day >= fromDay && (earliestDay === null || day < earliestDay)) {
-      earliestDay = day;
-    }
-  }
-  return earliestDay;
 }

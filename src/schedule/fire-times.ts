@@ -1,7 +1,9 @@
 import { DAY_MS, HOUR_MS, SECOND_MS } from "@/constants/time";
-import { findFireDay } from "./fire-days";
+import { visitFireDays } from "./fire-days";
+import { insertUnique } from "./insert-unique";
 import type { CalendarSchedule, CountdownSchedule, Schedule } from "./schedule";
 import {
+  cacheUtcOffsets,
   resolveLocalDateTime,
   resolveLocalMs,
   type TimeContext,
@@ -23,22 +25,27 @@ export type FireTimeQuery = {
 /** Returns at most `fireTimeCount` fire times, as ascending epoch milliseconds. */
 export function getNextFireTimes(
   schedule: Schedule,
-  query: FireTimeQuery
-): number[] {
-  const {
+  {
     afterEpochMs,
     untilEpochMs = Infinity,
     fireTimeCount,
     timeZone,
-  } = query;
-  const fireTimes =
-    schedule.mode === "countdown" ?
-      [getCountdownEndMs(schedule, { nowMs: afterEpochMs, timeZone })]
-    : collectFireTimes(schedule, query);
-
-  return fireTimes
-    .filter((fireTime) => fireTime > afterEpochMs && fireTime <= untilEpochMs)
-    .slice(0, fireTimeCount);
+  }: FireTimeQuery
+): number[] {
+  if (fireTimeCount < 1) return [];
+  if (schedule.mode === "countdown") {
+    const endMs = getCountdownEndMs(schedule, {
+      nowMs: afterEpochMs,
+      timeZone,
+    });
+    return endMs > afterEpochMs && endMs <= untilEpochMs ? [endMs] : [];
+  }
+  return collectFireTimes(schedule, {
+    afterEpochMs,
+    untilEpochMs,
+    fireTimeCount,
+    timeZone: cacheUtcOffsets(timeZone),
+  });
 }
 
 export function getCountdownEndMs(
@@ -58,67 +65,69 @@ export function getCountdownEndMs(
  */
 function collectFireTimes(
   schedule: CalendarSchedule,
-  query: FireTimeQuery
+  query: Required<FireTimeQuery>
 ): number[] {
-  const { afterEpochMs, untilEpochMs = Infinity, fireTimeCount } = query;
+  const { afterEpochMs, untilEpochMs, fireTimeCount } = query;
   const timesOfDay = getTimesOfDay(schedule);
-  const fireTimes: number[] = [];
-  if (fireTimeCount < 1) return fireTimes;
+  // An invalid repeat has no time on any day, so the search would not end.
+  if (timesOfDay.intervalMs <= 0 || timesOfDay.lastMs < timesOfDay.firstMs)
+    return [];
 
+  const fireTimes: number[] = [];
   const firstDay = Math.ceil(
     (afterEpochMs - timesOfDay.lastMs - MAX_UTC_OFFSET_MS) / DAY_MS
   );
-  let day = findFireDay(schedule, firstDay);
-  while (day !== null) {
-    const lowerBoundMs = day * DAY_MS + timesOfDay.firstMs - MAX_UTC_OFFSET_MS;
-    if (lowerBoundMs > (fireTimes[fireTimeCount - 1] ?? untilEpochMs)) break;
 
-    for (const fireTime of getFireTimesOnDay(day, timesOfDay, query)) {
-      insertUnique(fireTimes, fireTime);
-    }
-    day = findFireDay(schedule, day + 1);
-  }
-  return fireTimes;
+  visitFireDays(schedule, firstDay, (day) => {
+    const midnightMs = day * DAY_MS;
+    addFireTimesOfDay(fireTimes, midnightMs, timesOfDay, query);
+    const nextDayLowerBoundMs =
+      midnightMs + DAY_MS + timesOfDay.firstMs - MAX_UTC_OFFSET_MS;
+    return (
+      nextDayLowerBoundMs <= (fireTimes[fireTimeCount - 1] ?? untilEpochMs)
+    );
+  });
+  return fireTimes.slice(0, fireTimeCount);
 }
 
-/** The result is unordered, and may hold duplicates, on the day of a gap. */
-function getFireTimesOnDay(
-  day: number,
+function addFireTimesOfDay(
+  fireTimes: number[],
+  midnightMs: number,
   { firstMs, lastMs, intervalMs }: TimesOfDay,
-  { afterEpochMs, fireTimeCount, timeZone }: FireTimeQuery
-): number[] {
-  const midnightMs = day * DAY_MS;
+  {
+    afterEpochMs,
+    untilEpochMs,
+    fireTimeCount,
+    timeZone,
+  }: Required<FireTimeQuery>
+): void {
   const firstFireTime = resolveLocalMs(midnightMs + firstMs, timeZone);
-  if (lastMs === firstMs)
-    return firstFireTime > afterEpochMs ? [firstFireTime] : [];
+  const lastFireTime =
+    lastMs === firstMs ? firstFireTime : (
+      resolveLocalMs(midnightMs + lastMs, timeZone)
+    );
 
-  const lastFireTime = resolveLocalMs(midnightMs + lastMs, timeZone);
   const hasOffsetChange = lastFireTime - firstFireTime !== lastMs - firstMs;
-  const fireTimes = [];
-
   if (hasOffsetChange) {
     for (let timeMs = firstMs; timeMs <= lastMs; timeMs += intervalMs) {
-      fireTimes.push(resolveLocalMs(midnightMs + timeMs, timeZone));
+      const fireTime = resolveLocalMs(midnightMs + timeMs, timeZone);
+      if (fireTime > afterEpochMs && fireTime <= untilEpochMs)
+        insertUnique(fireTimes, fireTime);
     }
-    return fireTimes.filter((fireTime) => fireTime > afterEpochMs);
+    return;
   }
 
   const pastCount = Math.max(
     0,
     Math.floor((afterEpochMs - firstFireTime) / intervalMs) + 1
   );
-  let fireTime = firstFireTime + pastCount * intervalMs;
-  while (fireTime <= lastFireTime && fireTimes.length < fireTimeCount) {
-    fireTimes.push(fireTime);
-    fireTime += intervalMs;
+  const startMs = firstFireTime + pastCount * intervalMs;
+  const endMs = Math.min(
+    startMs + (fireTimeCount - 1) * intervalMs,
+    lastFireTime,
+    untilEpochMs
+  );
+  for (let fireTime = startMs; fireTime <= endMs; fireTime += intervalMs) {
+    insertUnique(fireTimes, fireTime);
   }
-  return fireTimes;
-}
-
-function insertUnique(ascendingTimes: number[], time: number): void {
-  const index =
-    ascendingTimes.findLastIndex((candidate) => candidate < time) + 1;
-  if (index === ascendingTimes.length) ascendingTimes.push(time);
-  else if (ascendingTimes[index] !== time)
-    ascendingTimes.splice(index, 0, time);
 }

@@ -1,6 +1,9 @@
 import { DAY_MS } from "@/constants/time";
 import { formatIsoTime, getEpochDay, parseIsoDateTime } from "./calendar";
 
+/** No zone changes its offset and changes it back within this time. */
+const MIN_OFFSET_DURATION_MS = 6 * DAY_MS;
+
 export type TimeZone = {
   /** Returns the UTC offset in force at `epochMs`, positive east of Greenwich. */
   getUtcOffsetMs(epochMs: number): number;
@@ -8,6 +11,30 @@ export type TimeZone = {
 
 /** The one clock reading that an operation uses throughout. */
 export type TimeContext = { nowMs: number; timeZone: TimeZone };
+
+/**
+ * Returns a zone that answers for up to 6 days from two lookups, each of which is
+ * a native call on the phone. Use it for one computation: it misses a zone change.
+ */
+export function cacheUtcOffsets(timeZone: TimeZone): TimeZone {
+  let startMs = Infinity;
+  let durationMs = 0;
+  let offsetMs = 0;
+
+  return {
+    getUtcOffsetMs(epochMs) {
+      if (epochMs < startMs || epochMs > startMs + durationMs) {
+        startMs = epochMs;
+        offsetMs = timeZone.getUtcOffsetMs(startMs);
+        const endOffsetMs = timeZone.getUtcOffsetMs(
+          startMs + MIN_OFFSET_DURATION_MS
+        );
+        durationMs = endOffsetMs === offsetMs ? MIN_OFFSET_DURATION_MS : 0;
+      }
+      return offsetMs;
+    },
+  };
+}
 
 export function getLocalMs(epochMs: number, timeZone: TimeZone): number {
   return epochMs + timeZone.getUtcOffsetMs(epochMs);

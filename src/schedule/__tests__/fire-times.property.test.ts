@@ -2,7 +2,7 @@ import * as fc from "fast-check";
 import { DAY_MS, MINUTE_MS } from "@/constants/time";
 import { getIanaTimeZone } from "@test/fakes/iana-time-zone";
 import { scanFireTimes } from "@test/support/reference-fire-times";
-import { formatIsoDate, formatIsoTime } from "../calendar";
+import { formatIsoDate, formatIsoTime, getMonthStartDay } from "../calendar";
 import { getNextFireTimes } from "../fire-times";
 import { getLocalMs, resolveLocalMs } from "../time-zone";
 import { validateSchedule } from "../validate-schedule";
@@ -123,5 +123,19 @@ test("resolving the local time of an instant gives an instant with that local ti
         localMs
       );
     })
+  );
+});
+
+test("the first day of a month equals that of Date.UTC", () => {
+  fc.assert(
+    fc.property(
+      fc.integer({ min: 1900, max: 2500 }),
+      fc.integer({ min: 1, max: 120 }),
+      (year, month) => {
+        expect(getMonthStartDay(year, month) * DAY_MS).toBe(
+          Date.UTC(year, month - 1)
+        );
+      }
+    )
   );
 });

@@ -123,7 +123,25 @@ describe("offset changes", () => {
   });
 });
 
+test("the next 5 weekdays take at most 4 offset lookups", () => {
+  const getUtcOffsetMs = jest.fn(() => 0);
+  getNextFireTimes(buildWeeklySchedule("08:00", [1, 2, 3, 4, 5]), {
+    afterEpochMs: Date.parse("2027-01-08T09:00Z"),
+    fireTimeCount: 5,
+    timeZone: { getUtcOffsetMs },
+  });
+  expect(getUtcOffsetMs.mock.calls.length).toBeLessThanOrEqual(4);
+});
+
 describe("in-day repeat", () => {
+  test.each([
+    ["an end before its start", 30, "08:00"],
+    ["an interval of 0", 0, 3],
+  ])("with %s has no fire time", (_name, intervalMin, end) => {
+    const schedule = addRepeat(buildWeeklySchedule("09:00"), intervalMin, end);
+    expect(getLocalFireTimes(schedule, "2027-01-08T07:00", 5)).toEqual([]);
+  });
+
   test.each([
     ["the end time is inclusive", "10:00"],
     ["the count includes the first fire", 3],
