@@ -6,6 +6,7 @@ import { ignoreError } from "@/utils/errors";
 import { createObservable, type Observable } from "@/utils/observable";
 import type { PendingWork } from "@/utils/pending-work";
 import type { SerialQueue } from "@/utils/serial-queue";
+import { createCoalescedJob } from "./coalesced-job";
 import { isPermissionGranted } from "./permission-statuses";
 import type { ProblemNotifier } from "./problem-notifier";
 import type { RunManager } from "./runs/run-manager";
@@ -59,8 +60,9 @@ export function createDispatcher({
 }: Dependencies): Dispatcher {
   const { alarms, clock, generateId, permissions } = platform;
   const stepCount = createObservable(0);
+  // Timers that are due together deliver an alarm each, and need one step.
+  const stepJob = createCoalescedJob(timerQueue, runStep);
   let hasPreviousStepFailed = false;
-  let queuedStep: Promise<void> | null = null;
 
   async function handleDueTimers(timeContext?: TimeContext): Promise<void> {
     const previousTimers = await timers.read();
@@ -89,7 +91,7 @@ export function createDispatcher({
       const hasOpenRun = (await timers.read()).some(
         ({ openRuns }) => openRuns.length > 0
       );
-      if (hasOpenRun || hasPreviousStepFailed || queuedStep) return;
+      if (hasOpenRun || hasPreviousStepFailed || stepJob.isQueued()) return;
       await alarms.cancelRetry();
     });
   }
@@ -114,14 +116,7 @@ export function createDispatcher({
 
   return {
     stepCount,
-    dispatchDueTimers() {
-      // Timers that are due together deliver an alarm each, and need one step.
-      queuedStep ??= timerQueue.enqueue(() => {
-        queuedStep = null;
-        return runStep();
-      });
-      return queuedStep;
-    },
+    dispatchDueTimers: stepJob.request,
     applyChange: (change, { stopsTimer = false } = {}) =>
       timerQueue.enqueue(async () => {
         // Covers a kill between the write and the step. It rejects while exact

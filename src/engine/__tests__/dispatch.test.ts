@@ -310,3 +310,20 @@ describe("a due time whose alarm has not arrived yet", () => {
     expect(phone.readRunLog()).toEqual([]);
   });
 });
+
+test("30 timers that are due together take no more writes than 3", async () => {
+  async function countWrites(timerCount) {
+    phone = createTestPhone();
+    const tasks = [
+      buildTask("notification"),
+      buildTask("groupSms"),
+      buildTask("soundProfile"),
+    ];
+    for (let index = 0; index < timerCount; index++)
+      await phone.saveTimer({ id: `timer-${index}`, tasks });
+    const setValue = jest.spyOn(phone.store, "set");
+    await phone.advanceTo("2027-01-08T08:00");
+    return setValue.mock.calls.length;
+  }
+  expect(await countWrites(30)).toBe(await countWrites(3));
+});

@@ -7,9 +7,13 @@ import { getRunOutcome, type RunLogEntry } from "@/db/run-log-entry";
 import { ignoreError } from "@/utils/errors";
 import { createSerialQueue } from "@/utils/serial-queue";
 import { getJsonByteLength } from "@/utils/text";
+import { createCoalescedJob } from "../coalesced-job";
 
 /** Room for the stored value's envelope and the commas between its entries. */
 const ENVELOPE_BYTES = 1000;
+
+/** Entries are immutable, and measuring them all would cost more than the write. */
+const byteLengthsByEntry = new WeakMap<RunLogEntry, number>();
 
 export type RunLogger = {
   /**
@@ -22,7 +26,7 @@ export type RunLogger = {
 };
 
 export function createRunLogger(runLog: Repository<RunLogEntry>): RunLogger {
-  const queue = createSerialQueue();
+  const saveJob = createCoalescedJob(createSerialQueue(), saveEntries);
   const unsavedEntries: RunLogEntry[] = [];
 
   async function saveEntries(): Promise<void> {
@@ -37,7 +41,7 @@ export function createRunLogger(runLog: Repository<RunLogEntry>): RunLogger {
   return {
     logEntries(entries) {
       unsavedEntries.push(...entries);
-      return queue.enqueue(saveEntries).catch(ignoreError);
+      return saveJob.request().catch(ignoreError);
     },
     clearLog: () =>
       runLog.update((entries) =>
@@ -86,7 +90,13 @@ function mergeResults(
 function limitEntries(entries: RunLogEntry[]): RunLogEntry[] {
   let byteLength = ENVELOPE_BYTES;
   return entries.slice(0, MAX_RUN_LOG_ENTRY_COUNT).filter((entry) => {
-    byteLength += getJsonByteLength(entry);
+    byteLength += getEntryByteLength(entry);
     return byteLength <= MAX_STORED_VALUE_BYTES;
   });
+}
+
+function getEntryByteLength(entry: RunLogEntry): number {
+  const byteLength = byteLengthsByEntry.get(entry) ?? getJsonByteLength(entry);
+  byteLengthsByEntry.set(entry, byteLength);
+  return byteLength;
 }

@@ -8,6 +8,7 @@ import type { Timer } from "@/db/timer";
 import { ignoreError } from "@/utils/errors";
 import { createPendingWork, type PendingWork } from "@/utils/pending-work";
 import type { SerialQueue } from "@/utils/serial-queue";
+import { createCoalescedJob } from "../coalesced-job";
 import type { ProblemNotifier } from "../problem-notifier";
 import {
   createRunEntry,
@@ -54,6 +55,7 @@ export function createRunManager({
   const runningTimerIds = new Set<string>();
   const finishedEntries = new Map<string, RunLogEntry>();
   const pendingRuns = createPendingWork();
+  const closeJob = createCoalescedJob(timerQueue, saveClosedRuns);
 
   function trackRun<Result>(run: Promise<Result>): Promise<Result> {
     return pendingWork.track(pendingRuns.track(run));
@@ -106,19 +108,19 @@ export function createRunManager({
 
   /** Runs that finish together share one write. After a failed write the next step retries. */
   function closeFinishedRuns(): Promise<void> {
-    return timerQueue
-      .enqueue(async () => {
-        if (finishedEntries.size === 0) return;
-        const entries = new Map(finishedEntries);
-        await database.timers.update((timers) =>
-          timers.map((timer) => closeRuns(timer, entries))
-        );
-        for (const runId of entries.keys()) {
-          finishedEntries.delete(runId);
-          ownedRunIds.delete(runId);
-        }
-      })
-      .catch(ignoreError);
+    return closeJob.request().catch(ignoreError);
+  }
+
+  async function saveClosedRuns(): Promise<void> {
+    if (finishedEntries.size === 0) return;
+    const entries = new Map(finishedEntries);
+    await database.timers.update((timers) =>
+      timers.map((timer) => closeRuns(timer, entries))
+    );
+    for (const runId of entries.keys()) {
+      finishedEntries.delete(runId);
+      ownedRunIds.delete(runId);
+    }
   }
 
   async function finishInterruptedRuns(entries: RunLogEntry[]): Promise<void> {
