@@ -4,8 +4,6 @@ import "../../../../index";
 import { ALERT_COMPONENT_NAME } from "../../../../modules/device-actions/src/registry-keys";
 import { registerHeadlessTasks } from "../foreground-service";
 
-jest.mock("@/app/AlertApp", () => ({ AlertApp: jest.fn() }));
-jest.mock("@/app/App", () => ({ App: jest.fn() }));
 jest.mock("@/engine/engine", () => ({ createEngine: jest.fn(() => "engine") }));
 jest.mock("../create-android-platform", () => ({
   createAndroidPlatform: () => "platform",
@@ -26,4 +24,15 @@ test("index.ts registers a root for each activity", () => {
 
 test("index.ts registers the headless tasks before any root renders", () => {
   expect(registerHeadlessTasks).toHaveBeenCalledWith("engine");
+});
+
+test("index.ts loads no screen before a root renders", () => {
+  const loadScreens = jest.fn();
+  jest.doMock("@/app/AlertApp", loadScreens);
+  jest.doMock("@/app/App", loadScreens);
+  jest.resetModules();
+
+  jest.requireActual("../../../../index");
+
+  expect(loadScreens).not.toHaveBeenCalled();
 });
