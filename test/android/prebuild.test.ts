@@ -92,6 +92,10 @@ test("no config plugin adds a service", () => {
   expect(getAndroidNames(application.service)).toEqual([]);
 });
 
+test("a right-to-left system language does not mirror the layout", () => {
+  expect(application.$["android:supportsRtl"]).toBe("false");
+});
+
 describe("permissions", () => {
   test("a release build has no INTERNET", async () => {
     expect(await getMergedPermissions("release")).not.toContain(INTERNET);
