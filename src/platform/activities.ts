@@ -20,7 +20,10 @@ export type Activities = {
   ): Unsubscribe;
   /** Android blocks a background start without an error; only a resume confirms it. */
   startAlertActivity(): Promise<void>;
-  /** Does nothing when the alert activity does not exist. */
+  /**
+   * From this call on, `getResumedActivity` no longer reports that activity.
+   * Does nothing when the alert activity does not exist.
+   */
   finishAlertActivity(): Promise<void>;
   /**
    * Replaces the single notification whose tap opens the alert activity.

@@ -1,5 +1,5 @@
 export type Playback = {
-  /** Resolves when the audio ends, fails or is stopped. Never rejects. */
+  /** Resolves when the audio ends, fails, is stopped or loses the audio focus. Never rejects. */
   completion: Promise<void>;
   stop(): void;
 };
@@ -16,11 +16,14 @@ export type RecordedFile = { fileUri: string; durationMs: number };
 export type Recording = {
   /** Returns the input level, from 0 (silence) to 1. */
   getLevel(): number;
-  /** Ends the recording. The file is in the document directory. */
+  /**
+   * Ends the recording. The file is in the document directory. Rejects, and
+   * loses the recording, once the activity that was last in front is destroyed.
+   */
   stop(): Promise<RecordedFile>;
 };
 
 export type AudioRecorder = {
-  /** Records silence unless one of the app's activities is visible. */
+  /** Rejects without an activity. The recording pauses while none is resumed. */
   start(): Promise<Recording>;
 };

@@ -6,7 +6,8 @@ export type Clock = {
   getBootTimeMs(): number;
   /**
    * Calls `callback` after `delayMs` of elapsed time. The global `setTimeout`
-   * can stall in the background; this one does not.
+   * can stall in the background. This one stalls only in deep sleep, which the
+   * foreground service prevents.
    */
   setTimeout(callback: () => void, delayMs: number): CancelTimeout;
 };

@@ -4,6 +4,7 @@ import {
   type AudioMode,
   type AudioStatus,
 } from "expo-audio";
+import { nativeModule } from "../../../modules/device-actions/src/native-module";
 import type { AudioPlayer } from "../audio";
 
 const AUDIO_MODE: Partial<AudioMode> = {
@@ -36,7 +37,9 @@ function loadAudio(uri: string, onStatus: (status: AudioStatus) => void) {
 
 export const audioPlayer: AudioPlayer = {
   async play(uri, { isLooping }) {
-    await setAudioModeAsync(AUDIO_MODE);
+    // `setAudioModeAsync` also turns on the speakerphone.
+    if (!(await nativeModule.isCallActive()))
+      await setAudioModeAsync(AUDIO_MODE);
 
     return new Promise((resolve, reject) => {
       let hasStarted = false;
@@ -64,9 +67,10 @@ export const audioPlayer: AudioPlayer = {
         }
         // A pause also ends playback: after a loss of audio focus it may never resume.
         if (hasStarted && !status.playing) stop();
+        // `play` takes the audio focus, which expo-audio keeps if loading then fails.
+        if (!hasStarted && status.isLoaded) player.play();
       });
       player.loop = isLooping;
-      player.play();
     });
   },
 

@@ -10,6 +10,7 @@ import type { AudioRecorder, RecordedFile } from "../audio";
 import { files } from "./files";
 
 const SILENCE_DB = -60;
+const MIN_LEVEL_INTERVAL_MS = 50;
 
 const RECORDING_OPTIONS: RecordingOptions = {
   ...RecordingPresets.HIGH_QUALITY,
@@ -22,6 +23,23 @@ const RECORDING_OPTIONS: RecordingOptions = {
 function readLevel(recorder: ExpoAudioRecorder): number {
   const { metering: levelDb = SILENCE_DB } = recorder.getStatus();
   return Math.min(1, Math.max(0, 1 - levelDb / SILENCE_DB));
+}
+
+/**
+ * Android reports the peak since the previous reading. Both roots can mount a
+ * meter, and the second would read silence if they did not share one reading.
+ */
+function createLevelReader(recorder: ExpoAudioRecorder): () => number {
+  let level = 0;
+  let readAtMs = -Infinity;
+
+  return () => {
+    if (performance.now() - readAtMs >= MIN_LEVEL_INTERVAL_MS) {
+      level = readLevel(recorder);
+      readAtMs = performance.now();
+    }
+    return level;
+  };
 }
 
 async function discardFile(recorder: ExpoAudioRecorder): Promise<void> {
@@ -76,9 +94,10 @@ export const audioRecorder: AudioRecorder = {
     });
     await beginRecording(recorder);
 
+    const getLevel = createLevelReader(recorder);
     let recordedFile: Promise<RecordedFile> | null = null;
     return {
-      getLevel: () => (recordedFile ? 0 : readLevel(recorder)),
+      getLevel: () => (recordedFile ? 0 : getLevel()),
       stop() {
         recordedFile ??= finishRecording(recorder, finalStatus);
         return recordedFile;

@@ -1,6 +1,6 @@
 import { randomUUID } from "expo-crypto";
 import type { Platform } from "../platform";
-import { activities } from "./activities";
+import { createActivities } from "./activities";
 import { alarms } from "./alarms";
 import { apps } from "./apps";
 import { audioPlayer } from "./audio-player";
@@ -21,7 +21,7 @@ import { timeZone } from "./time-zone";
 /** Needs no activity. Call it once for each process. */
 export function createAndroidPlatform(): Platform {
   return {
-    activities,
+    activities: createActivities(),
     alarms,
     apps,
     audioPlayer,

@@ -1,4 +1,4 @@
-import { activities } from "../activities";
+import { createActivities } from "../activities";
 import { nativeModule } from "./mock-native-module";
 
 jest.mock("../../../../modules/device-actions/src/native-module", () =>
@@ -6,6 +6,16 @@ jest.mock("../../../../modules/device-actions/src/native-module", () =>
 );
 
 const notification = { title: "Stand up", body: "Stretch", isFullScreen: true };
+let activities;
+
+beforeEach(() => {
+  activities = createActivities();
+});
+
+function setResumedActivity(activity) {
+  nativeModule.getResumedActivity.mockReturnValue(activity);
+  nativeModule.emit("onResumedActivityChange", { activity });
+}
 
 test("reports each resumed activity until the listener unsubscribes", () => {
   const listener = jest.fn();
@@ -17,6 +27,40 @@ test("reports each resumed activity until the listener unsubscribes", () => {
   nativeModule.emit("onResumedActivityChange", { activity: "main" });
 
   expect(listener.mock.calls).toEqual([["alert"], [null]]);
+});
+
+test("a resume refreshes the colour scheme", () => {
+  setResumedActivity("alert");
+
+  expect(nativeModule.refreshColorScheme).toHaveBeenCalledTimes(1);
+});
+
+describe("finishAlertActivity", () => {
+  test("reports no resumed activity before Android pauses it", () => {
+    setResumedActivity("alert");
+
+    activities.finishAlertActivity();
+
+    expect(activities.getResumedActivity()).toBeNull();
+  });
+
+  test("does not affect the next alert activity", () => {
+    setResumedActivity("alert");
+    activities.finishAlertActivity();
+
+    setResumedActivity(null);
+    setResumedActivity("alert");
+
+    expect(activities.getResumedActivity()).toBe("alert");
+  });
+
+  test("does not affect a resumed main activity", () => {
+    setResumedActivity("main");
+
+    activities.finishAlertActivity();
+
+    expect(activities.getResumedActivity()).toBe("main");
+  });
 });
 
 test("posts no alert notification while notifications are off", async () => {

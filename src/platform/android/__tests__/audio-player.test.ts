@@ -2,7 +2,11 @@ import { setImmediate as flushPromises } from "node:timers/promises";
 import { createAudioPlayer, setAudioModeAsync } from "expo-audio";
 import { audioPlayer } from "../audio-player";
 import { createMockEmitter } from "./mock-emitter";
+import { nativeModule } from "./mock-native-module";
 
+jest.mock("../../../../modules/device-actions/src/native-module", () =>
+  jest.requireActual("./mock-native-module")
+);
 jest.mock("expo-audio", () => ({
   createAudioPlayer: jest.fn(),
   setAudioModeAsync: jest.fn(),
@@ -28,6 +32,7 @@ beforeEach(() => {
     release: jest.fn(),
   };
   createAudioPlayer.mockReturnValue(player);
+  setAudioModeAsync.mockClear();
 });
 
 async function emitStatus(status) {
@@ -37,6 +42,7 @@ async function emitStatus(status) {
 
 async function startPlayback(isLooping = false) {
   const playback = audioPlayer.play(URI, { isLooping });
+  await emitStatus({ isLoaded: true });
   await emitStatus({ isLoaded: true, playing: true });
   return playback;
 }
@@ -57,6 +63,23 @@ describe("play", () => {
       shouldPlayInBackground: true,
       playsInSilentMode: true,
     });
+  });
+
+  test("leaves the audio mode alone during a call", async () => {
+    nativeModule.isCallActive.mockResolvedValue(true);
+
+    await startPlayback();
+
+    expect(setAudioModeAsync).not.toHaveBeenCalled();
+  });
+
+  test("takes no audio focus for a URI that cannot be read", async () => {
+    const playback = audioPlayer.play(URI, { isLooping: false });
+
+    await emitStatus({ error: "Source error" });
+    await Promise.allSettled([playback]);
+
+    expect(player.play).not.toHaveBeenCalled();
   });
 
   test("stays pending while the audio is buffering", async () => {

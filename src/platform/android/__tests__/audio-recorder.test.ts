@@ -11,6 +11,7 @@ jest.mock("expo-audio", () => ({
   AudioModule: { AudioRecorder: jest.fn(() => mockRecorder) },
   RecordingPresets: { HIGH_QUALITY: { extension: ".m4a" } },
 }));
+jest.useFakeTimers();
 
 const FILE_URI = "file:///documents/Audio/recording.m4a";
 let mockRecorder;
@@ -82,6 +83,23 @@ test.each([
 
   expect(recording.getLevel()).toBe(expectedLevel);
 });
+
+test.each([
+  [1, 0.5],
+  [100, 1],
+])(
+  "%d ms after level 0.5 was read, a peak reads as %p",
+  async (delayMs, expectedLevel) => {
+    const recording = await audioRecorder.start();
+    mockRecorder.getStatus.mockReturnValue({ metering: -30 });
+    recording.getLevel();
+
+    mockRecorder.getStatus.mockReturnValue({ metering: 0 });
+    jest.advanceTimersByTime(delayMs);
+
+    expect(recording.getLevel()).toBe(expectedLevel);
+  }
+);
 
 test("the level is 0 once the recorder is released", async () => {
   const recording = await audioRecorder.start();
