@@ -62,6 +62,7 @@ export const FAULT_EVENTS = {
     if (random.getBoolean()) killProcess(simulation);
     for (const name of random.pickSubset(PERMISSION_NAMES)) {
       phone.setPermission(name, "denied");
+      if (name === "exactAlarms") simulation.period.hasBlockedStep = true;
       endFaultLater(simulation, () => phone.setPermission(name, "granted"));
     }
   },

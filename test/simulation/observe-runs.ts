@@ -3,7 +3,7 @@ import {
   incrementCount,
   type Simulation,
 } from "./simulation-state";
-import { applyStep, identifyFireTime } from "./timer-model";
+import { applyStep, identifyFireTime, type ModelTimer } from "./timer-model";
 
 /** Watches the platform calls that mark a dispatch step and a run's start. */
 export function observeRuns(simulation: Simulation): void {
@@ -28,25 +28,33 @@ export function commitStep(simulation: Simulation): void {
   if (!simulation.hasUncommittedStep) return;
   simulation.hasUncommittedStep = false;
 
-  const { period, phone, timers } = simulation;
-  const context = getTimeContext(simulation);
-  for (const [timerId, previous] of timers) {
-    const { timer, dueTimes } = applyStep(
-      previous,
-      context,
-      phone.clock.getBootTimeMs()
-    );
-    timers.set(timerId, timer);
-    for (const dueTime of dueTimes) {
-      period.dueTimes.push({
-        ...dueTime,
-        timerId,
-        stepMs: context.nowMs,
-        hasStarted: false,
-      });
-      incrementCount(simulation, `${dueTime.kind} due time`);
-    }
+  for (const timer of simulation.timers.values()) {
+    simulation.timers.set(timer.draft.id, expectDueTimes(simulation, timer));
   }
+}
+
+/** Adds what is due for `previous` to the period, and returns the advanced timer. */
+export function expectDueTimes(
+  simulation: Simulation,
+  previous: ModelTimer
+): ModelTimer {
+  const { period, phone } = simulation;
+  const context = getTimeContext(simulation);
+  const { timer, dueTimes } = applyStep(
+    previous,
+    context,
+    phone.clock.getBootTimeMs()
+  );
+  for (const dueTime of dueTimes) {
+    period.dueTimes.push({
+      ...dueTime,
+      timerId: timer.draft.id,
+      stepMs: context.nowMs,
+      hasStarted: false,
+    });
+    incrementCount(simulation, `${dueTime.kind} due time`);
+  }
+  return timer;
 }
 
 function recordStart(simulation: Simulation, timerId: string): void {

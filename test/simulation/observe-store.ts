@@ -31,8 +31,7 @@ export function observeStore(simulation: Simulation): void {
   store.set = (key, json) => {
     const storageKey = STORAGE_KEYS.find((candidate) => candidate === key);
     if (store.unwritableKeys.has(key)) {
-      if (key === "timers") simulation.hasUncommittedStep = false;
-      if (key === "runLog") simulation.period.hasLogError = true;
+      recordFailedWrite(simulation, key);
     } else if (storageKey) {
       checkRecoveryCopy(simulation, storageKey, recoveryCopies);
       recordWrite(simulation, storageKey, json);
@@ -41,6 +40,14 @@ export function observeStore(simulation: Simulation): void {
     }
     return set(key, json);
   };
+}
+
+function recordFailedWrite(simulation: Simulation, key: string): void {
+  if (key === "runLog") simulation.period.hasLogError = true;
+  if (key === "timers") {
+    simulation.hasUncommittedStep = false;
+    simulation.period.hasBlockedStep = true;
+  }
 }
 
 function checkRecoveryCopy(

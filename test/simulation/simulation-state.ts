@@ -40,6 +40,8 @@ export type Period = {
   startedTimerIds: Set<string>;
   notificationIds: Set<string | undefined>;
   hasLogError: boolean;
+  /** Exact alarms were refused, or the timers could not be written. */
+  hasBlockedStep: boolean;
 };
 
 export type Simulation = {
@@ -76,6 +78,7 @@ export function createPeriod(): Period {
     startedTimerIds: new Set(),
     notificationIds: new Set(),
     hasLogError: false,
+    hasBlockedStep: false,
   };
 }
 

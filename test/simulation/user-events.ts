@@ -3,6 +3,7 @@ import type { TimerDraft } from "@/db/timer";
 import type { Engine } from "@/engine/engine";
 import { formatIsoDate } from "@/schedule/calendar";
 import { getLocalMs, type TimeContext } from "@/schedule/time-zone";
+import { expectDueTimes } from "./observe-runs";
 import { generateSchedule, generateTasks } from "./random-drafts";
 import {
   getTimeContext,
@@ -151,11 +152,11 @@ function createTimerEvent(
 
 function saveTimer(simulation: Simulation, draft: TimerDraft): void {
   const { timers } = simulation;
-  const updateModel = () =>
-    timers.set(
-      draft.id,
-      saveDraft(timers.get(draft.id), draft, getTimeContext(simulation))
-    );
+  function updateModel(): void {
+    const timer = timers.get(draft.id);
+    if (timer) expectPassedTimes(simulation, timer);
+    timers.set(draft.id, saveDraft(timer, draft, getTimeContext(simulation)));
+  }
   sendCommand(simulation, (engine) => engine.saveTimer(draft), {
     change: { timerId: draft.id, updateModel },
   });
@@ -169,13 +170,19 @@ function changeTimer(
 ): void {
   function updateModel(): void {
     const timer = simulation.timers.get(timerId);
-    if (timer)
-      simulation.timers.set(
-        timerId,
-        transform(timer, getTimeContext(simulation))
-      );
+    if (!timer) return;
+    if (transform !== disableTimer) expectPassedTimes(simulation, timer);
+    simulation.timers.set(
+      timerId,
+      transform(timer, getTimeContext(simulation))
+    );
   }
   sendCommand(simulation, callEngine, { change: { timerId, updateModel } });
+}
+
+/** A change must not pass over a time that a step could have handled first. */
+function expectPassedTimes(simulation: Simulation, timer: ModelTimer): void {
+  if (!simulation.period.hasBlockedStep) expectDueTimes(simulation, timer);
 }
 
 /** The model takes a change when its write lands, or at the latest when it reports success. */

@@ -1,6 +1,5 @@
 import { MAX_MISSED_COUNT } from "@/constants/limits";
 import { RETRY_DELAY_MS } from "@test/fakes/fake-alarms";
-import { getIanaTimeZone } from "@test/fakes/iana-time-zone";
 import {
   addRepeat,
   buildOnceSchedule,
@@ -267,18 +266,41 @@ test("alarms that arrive together share one step", async () => {
   expect(stepCount.getState()).toBe(previousStepCount + 1);
 });
 
-test("a step that is killed while it waits for another step is retried", async () => {
-  await phone.saveTimer();
-  jest.spyOn(phone.alarms, "set").mockImplementationOnce(async () => {
-    phone.setTimeZone(getIanaTimeZone("Europe/London"));
-    // The queued step's first call.
-    jest
-      .spyOn(phone.permissions, "getStatus")
-      .mockImplementationOnce(async () => phone.killProcess());
-  });
-  phone.sendBroadcast();
+test("a step that is killed after waiting for a save is retried", async () => {
+  await phone.getEngine().dispatchDueTimers();
+  // That step's cancellation of the retry alarm waits for this save too.
+  let finishSave;
+  jest
+    .spyOn(phone.alarms, "set")
+    .mockReturnValueOnce(new Promise((resolve) => (finishSave = resolve)));
+  phone.saveTimer();
+  await phone.settle();
+
+  await phone.setZone("Europe/London");
+  jest
+    .spyOn(phone.permissions, "getStatus")
+    .mockImplementationOnce(async () => phone.killProcess());
+  finishSave();
   await phone.advanceBy(RETRY_DELAY_MS);
   expect(phone.readTimer().nextFireAt).toBe("2027-01-08T08:00:00+00:00");
+});
+
+test("a step that fails when the app opens sets the retry alarm", async () => {
+  await phone.saveTimer();
+  jest.spyOn(phone.alarms, "set").mockRejectedValueOnce(new Error("refused"));
+  phone.openApp();
+  await phone.settle();
+  expect(phone.alarms.hasRetryAlarm()).toBe(true);
+});
+
+test("the end of a run leaves the retry alarm of a step that failed meanwhile", async () => {
+  phone.sms.getPartResult = () => new Promise(() => {});
+  await phone.saveTimer({ tasks: [buildTask("groupSms")] });
+  await phone.advanceTo("2027-01-08T08:00");
+  jest.spyOn(phone.alarms, "set").mockRejectedValueOnce(new Error("refused"));
+  phone.sendBroadcast();
+  await phone.advanceTo("2027-01-08T08:01");
+  expect(phone.alarms.hasRetryAlarm()).toBe(true);
 });
 
 describe("a due time whose alarm has not arrived yet", () => {
