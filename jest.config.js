@@ -17,7 +17,8 @@ const librarySources = {
 };
 
 module.exports = {
-  testTimeout: 60_000,
+  // The first screen test of a run also compiles React Native.
+  testTimeout: 180_000,
   projects: [
     {
       displayName: "node",

@@ -4,10 +4,12 @@ import { Preview } from "./Preview";
 import { loadSampleData } from "./sample-data/load-sample-data";
 
 async function startPreview() {
-  if (new URLSearchParams(location.search).has("sampleData")) {
+  const url = new URL(location.href);
+  if (url.searchParams.has("sampleData")) {
     await loadSampleData();
     // Without the parameter, a reload keeps what the user has changed since.
-    history.replaceState(null, "", location.pathname);
+    url.searchParams.delete("sampleData");
+    history.replaceState(null, "", url);
   }
 
   const phone = createBrowserPhone();

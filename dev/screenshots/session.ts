@@ -1,4 +1,5 @@
 import type { Page } from "@playwright/test";
+import { createPageActions } from "@test/browser/page-actions";
 
 const START_TIME = "2027-01-08T07:18:00Z";
 const ANIMATION_DURATION_MS = 700;
@@ -14,27 +15,13 @@ export async function createSession(
   let screenshotCount = 0;
   await page.clock.install({ time: START_TIME });
 
-  const getField = (label: string) =>
-    page.getByLabel(label, { exact: true }).filter({ visible: true });
-
-  async function tap(...names: string[]): Promise<void> {
-    for (const name of names) {
-      await getField(name)
-        .or(page.getByText(name, { exact: true }))
-        .filter({ visible: true })
-        .last()
-        .click();
-    }
-  }
-
   return {
+    ...createPageActions(page),
     page,
-    tap,
     async open(query = "") {
       await page.goto(`${url}&${query}`);
       await page.getByText("Timers", { exact: true }).waitFor();
     },
-    fill: (label: string, text: string) => getField(label).fill(text),
     async capture(name: string) {
       await page.waitForTimeout(ANIMATION_DURATION_MS);
       await page.screenshot({

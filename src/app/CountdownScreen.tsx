@@ -46,7 +46,9 @@ export function CountdownScreen({
         />
       }
     >
-      <ScrollView contentContainerStyle={screenStyles.content}>
+      <ScrollView
+        contentContainerStyle={[screenStyles.content, styles.content]}
+      >
         <PermissionNotice names={["exactAlarms"]} />
         <AppText variant="heading" role="heading" isCentered>
           {timer.name}
@@ -67,5 +69,11 @@ export function CountdownScreen({
 }
 
 const styles = StyleSheet.create({
-  dial: { alignItems: "center", paddingVertical: SPACING.lg },
+  content: { flexGrow: 1 },
+  dial: {
+    flexGrow: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    paddingVertical: SPACING.lg,
+  },
 });

@@ -5,13 +5,14 @@ import { DialogContent } from "@/components/alerts/DialogContent";
 import { Badge } from "@/components/Badge";
 import { Button } from "@/components/Button";
 import { Notice } from "@/components/Notice";
-import { useEngine } from "@/context/services";
+import { useEngine, usePlatform } from "@/context/services";
 import { useDisplayContext } from "@/context/time-provider";
 import type { PendingDialog } from "@/db/pending-dialog";
 import { parseIsoDateTime } from "@/schedule/calendar";
 import {
   formatInlineDateTime,
   formatRelativeDay,
+  isToday,
 } from "@/schedule/format-date-time";
 import { getUserMessage } from "@/utils/errors";
 
@@ -22,11 +23,12 @@ export function DialogScreen({
   pendingDialogCount,
 }: DialogScreenProps) {
   const engine = useEngine();
+  const { activities } = usePlatform();
   const context = useDisplayContext();
   const [error, setError] = useState<string | null>(null);
   const { title, body, timerName, fireCount, firstFiredAt, lastFiredAt } =
     dialog;
-  const day = formatRelativeDay(Date.parse(lastFiredAt), context);
+  const lastFiredMs = Date.parse(lastFiredAt);
 
   function acknowledgeDialog() {
     engine
@@ -36,12 +38,16 @@ export function DialogScreen({
 
   return (
     <AlertFrame
+      // Back leaves the dialog pending. Over the app it does nothing.
+      onBack={() => activities.finishAlertActivity()}
       badges={
         <>
           {pendingDialogCount > 1 && (
             <Badge label={`1 of ${pendingDialogCount}`} />
           )}
-          {day !== "Today" && <Badge label={day} />}
+          {!isToday(lastFiredMs, context) && (
+            <Badge label={formatRelativeDay(lastFiredMs, context)} />
+          )}
           {fireCount > 1 && (
             <Badge
               label={`${fireCount} times since ${formatInlineDateTime(Date.parse(firstFiredAt), context)}`}

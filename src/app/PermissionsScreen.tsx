@@ -1,5 +1,6 @@
+import { Fragment } from "react";
 import { ScrollView, StyleSheet } from "react-native";
-import { Card } from "@/components/Card";
+import { Card, CardDivider } from "@/components/Card";
 import { Notice } from "@/components/Notice";
 import {
   formatMissingCount,
@@ -57,13 +58,15 @@ export function PermissionsScreen() {
         {GROUPS.map(({ title, names }) => (
           <Section key={title} title={title}>
             <Card style={styles.card}>
-              {names.map((name) => (
-                <PermissionRow
-                  key={name}
-                  name={name}
-                  isUrgent={missingNames.includes(name)}
-                  usage={GENERAL_USAGES[name]}
-                />
+              {names.map((name, index) => (
+                <Fragment key={name}>
+                  {index > 0 && <CardDivider />}
+                  <PermissionRow
+                    name={name}
+                    isUrgent={missingNames.includes(name)}
+                    usage={GENERAL_USAGES[name]}
+                  />
+                </Fragment>
               ))}
             </Card>
           </Section>
@@ -128,5 +131,5 @@ function RestrictedSettingsNotice() {
 }
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: SPACING.xs },
+  card: { paddingHorizontal: SPACING.md },
 });

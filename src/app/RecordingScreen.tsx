@@ -11,6 +11,7 @@ import { formatDuration } from "@/schedule/format-duration";
 export function RecordingScreen({ recording }: { recording: ActiveRecording }) {
   return (
     <AlertFrame
+      onBack={recording.stop}
       glowColor="errorSurface"
       footer={
         <Button

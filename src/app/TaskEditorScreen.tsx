@@ -1,4 +1,4 @@
-import { useRef, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { ScrollView } from "react-native";
 import { Button } from "@/components/Button";
 import { Columns } from "@/components/Columns";
@@ -43,6 +43,11 @@ export function TaskEditorScreen({ navigation }: ScreenProps<"TaskEditor">) {
   const disableGuard = useDiscardGuard(useIsTaskChanged(), "task");
   const scrollViewRef = useRef<ScrollView>(null);
   const [rejectedSubmitCount, setRejectedSubmitCount] = useState(0);
+
+  // The request for the permission that a test lacked may be below the fold.
+  useEffect(() => {
+    if (outcome?.missingPermission) scrollViewRef.current?.scrollToEnd();
+  }, [outcome]);
 
   function submitTask(onValid: (validTask: Task) => void) {
     if (getFirstError(validateTask(task)))

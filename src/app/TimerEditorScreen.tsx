@@ -1,13 +1,16 @@
+import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import DraggableFlatList, {
   type RenderItemParams,
 } from "react-native-draggable-flatlist";
 import type { FlatList } from "react-native-gesture-handler";
-import { AppText } from "@/components/AppText";
 import { Button } from "@/components/Button";
+import { Card } from "@/components/Card";
 import { Columns } from "@/components/Columns";
 import { ErrorScrollArea } from "@/components/fields/ErrorScrollArea";
+import { IconTile } from "@/components/IconTile";
+import { ListItem } from "@/components/ListItem";
 import { Notice } from "@/components/Notice";
 import { PermissionNotice } from "@/components/permissions/PermissionNotice";
 import { Screen, screenStyles } from "@/components/Screen";
@@ -38,6 +41,9 @@ import type { Task } from "@/tasks/task";
 /** Limits the drag gesture to the column of handles, so it never competes with scrolling elsewhere. */
 const DRAG_AREA = { right: 0, width: GUTTER + TOUCH_TARGET_SIZE };
 
+/** Past any content. `scrollToEnd` would stop short of a row that is not measured yet. */
+const END_OFFSET = 100_000;
+
 const getKey = (task: Task) => task.id;
 const renderRow = ({ item, isActive, drag }: RenderItemParams<Task>) => (
   <DraftTaskRow task={item} isDragging={isActive} onDragStart={drag} />
@@ -57,6 +63,16 @@ export function TimerEditorScreen({
   const [isNewTimer] = useState(useTimer(timerId) === undefined);
   const [rejectedSaveCount, setRejectedSaveCount] = useState(0);
   const showsErrors = rejectedSaveCount > 0;
+
+  // A task that was just added is below the fold, so the list scrolls to it.
+  const taskCountRef = useRef(tasks.length);
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (!isFocused) return;
+    if (tasks.length > taskCountRef.current)
+      listRef.current?.scrollToOffset({ offset: END_OFFSET, animated: false });
+    taskCountRef.current = tasks.length;
+  }, [isFocused, tasks.length]);
 
   // Undo must not outlive the draft that it applies to.
   useEffect(
@@ -113,12 +129,16 @@ export function TimerEditorScreen({
           </ErrorScrollArea>
         }
         ListFooterComponent={
-          <View style={screenStyles.content}>
+          <View style={[screenStyles.content, styles.listFooter]}>
             {tasks.length > 0 ?
               <AddTaskButton />
-            : <AppText variant="smallBody" color="secondary">
-                None yet. A timer needs at least one task to be switched on.
-              </AppText>
+            : <Card>
+                <ListItem
+                  leading={<IconTile icon="list-check" />}
+                  title="No tasks yet"
+                  subtitle="Add one to switch this timer on."
+                />
+              </Card>
             }
           </View>
         }
@@ -159,5 +179,7 @@ function AddTaskButton() {
 
 const styles = StyleSheet.create({
   list: { flex: 1 },
+  // Leaves room for the Undo toast below Add task.
+  listFooter: { paddingBottom: 80 },
   form: { paddingBottom: SPACING.sm },
 });

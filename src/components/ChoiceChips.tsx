@@ -31,7 +31,9 @@ export function ChoiceChips<Value>({
           label={choice.label}
           isSelected={choice.value === value}
           style={[styles.chip, { flexBasis }]}
-          onPress={() => onChange(choice.value)}
+          onPress={() => {
+            if (choice.value !== value) onChange(choice.value);
+          }}
         />
       ))}
     </View>

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import {
   RADIUS,
   SPACING,
@@ -11,6 +11,9 @@ import { useColors } from "@/hooks/use-theme";
 import { AppText } from "./AppText";
 import { Icon } from "./Icon";
 import { TextButton } from "./TextButton";
+
+/** The action moves below the text rather than leave it narrower than this. */
+const MIN_TEXT_WIDTH = 160;
 
 const TONE_ICONS: Record<Tone, string> = {
   neutral: "circle-minus",
@@ -36,6 +39,7 @@ export function Notice({
   trailing,
 }: NoticeProps) {
   const { foreground, surface } = TONES[tone];
+  const { fontScale } = useWindowDimensions();
 
   return (
     <View
@@ -43,15 +47,17 @@ export function Notice({
       style={[styles.notice, { backgroundColor: useColors()[surface] }]}
     >
       <Icon name={TONE_ICONS[tone]} size={18} color={foreground} />
-      <View style={styles.text}>
-        {title !== undefined && <AppText variant="label">{title}</AppText>}
-        <AppText variant="smallBody" color={title ? "secondary" : "text"}>
-          {message}
-        </AppText>
+      <View style={styles.content}>
+        <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
+          {title !== undefined && <AppText variant="label">{title}</AppText>}
+          <AppText variant="smallBody" color={title ? "secondary" : "text"}>
+            {message}
+          </AppText>
+        </View>
+        {action && (
+          <TextButton color={foreground} style={styles.action} {...action} />
+        )}
       </View>
-      {action && (
-        <TextButton color={foreground} style={styles.action} {...action} />
-      )}
       {trailing}
     </View>
   );
@@ -66,6 +72,18 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     borderRadius: RADIUS.card,
   },
-  text: { flex: 1, paddingVertical: SPACING.md },
-  action: { marginHorizontal: -SPACING.md },
+  content: {
+    flex: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "flex-end",
+    columnGap: SPACING.md,
+  },
+  text: { flexGrow: 1, flexShrink: 1, paddingVertical: SPACING.md },
+  action: {
+    marginHorizontal: -SPACING.md,
+    marginTop: -SPACING.lg,
+    paddingTop: SPACING.lg,
+  },
 });

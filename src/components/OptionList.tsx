@@ -37,7 +37,9 @@ export function OptionList<Value>({
             accessibilityHint={option.description}
             aria-checked={isSelected}
             pressedScale={WIDE_PRESSED_SCALE}
-            onPress={() => onChange(option.value)}
+            onPress={() => {
+              if (!isSelected) onChange(option.value);
+            }}
           >
             <ListItem
               leading={

@@ -27,6 +27,8 @@ export const DARK_COLORS = {
   shadow: "#00000040",
   /** Text and shapes drawn over a user's image. */
   onImage: "#ffffff",
+  phoneBezel: "#3d3b3b",
+  phoneScreen: "#0a0a0a",
   transparent: "#00000000",
 };
 

@@ -92,6 +92,10 @@ function countDaysUntil(
   );
 }
 
+export function isToday(epochMs: number, context: TimeContext): boolean {
+  return countDaysUntil(epochMs, context) === 0;
+}
+
 /** Returns "Yesterday", "Today", "Tomorrow" or the date. */
 export function formatRelativeDay(
   epochMs: number,
@@ -118,20 +122,17 @@ export function formatInlineDateTime(
   context: DisplayContext
 ): string {
   const time = formatTime(epochMs, context);
-  return countDaysUntil(epochMs, context) === 0 ? time : (
+  return isToday(epochMs, context) ? time : (
       `${formatInlineDay(epochMs, context)} ${time}`
     );
 }
 
-/** Returns "at 08:00" for today, and "tomorrow at 08:00" or "Mon 11 Jan at 08:00" otherwise. */
+/** Returns "today at 08:00" or "Mon 11 Jan at 08:00". */
 export function formatTimePhrase(
   epochMs: number,
   context: DisplayContext
 ): string {
-  const time = `at ${formatTime(epochMs, context)}`;
-  return countDaysUntil(epochMs, context) === 0 ? time : (
-      `${formatInlineDay(epochMs, context)} ${time}`
-    );
+  return `${formatInlineDay(epochMs, context)} at ${formatTime(epochMs, context)}`;
 }
 
 /** Returns "in 42 min", "in 3 h 5 min", "in 3 days", "in 4 months" or "in 2 years". */

@@ -9,7 +9,7 @@ const EXECUTABLE_NAMES = [
 ];
 
 function findChromium(): string {
-  const directories = process.env.PATH?.split(path.delimiter) ?? [];
+  const directories: string[] = process.env.PATH?.split(path.delimiter) ?? [];
   const candidates = EXECUTABLE_NAMES.flatMap((name) =>
     directories.map((directory) => path.join(directory, name))
   );

@@ -2,7 +2,6 @@ import { type PropsWithChildren, type ReactNode, useEffect } from "react";
 import { Keyboard, ScrollView, StyleSheet, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 import { type ColorName, SPACING } from "@/constants/theme";
-import { usePlatform } from "@/context/services";
 import { useBackHandler } from "@/hooks/use-back-handler";
 import { createStylesHook } from "@/hooks/use-theme";
 import { Glow } from "../Glow";
@@ -11,6 +10,8 @@ type AlertFrameProps = PropsWithChildren<{
   glowColor?: ColorName;
   badges?: ReactNode;
   footer: ReactNode;
+  /** Back never reaches the screens underneath. */
+  onBack(): void;
 }>;
 
 /** Covers the whole window. The content scrolls, and the footer stays in reach. */
@@ -18,13 +19,11 @@ export function AlertFrame({
   glowColor,
   badges,
   footer,
+  onBack,
   children,
 }: AlertFrameProps) {
   const styles = useStyles();
-  const { activities } = usePlatform();
-
-  // Back never answers an alert, and never reaches the screens underneath.
-  useBackHandler(() => activities.finishAlertActivity());
+  useBackHandler(onBack);
   useEffect(() => Keyboard.dismiss(), []);
 
   return (
@@ -37,6 +36,7 @@ export function AlertFrame({
       <SafeAreaView style={styles.safeArea}>
         <ScrollView
           persistentScrollbar
+          fadingEdgeLength={SPACING.xxl}
           contentContainerStyle={styles.scrollContent}
         >
           <View style={styles.badges}>{badges}</View>

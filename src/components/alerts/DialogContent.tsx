@@ -7,6 +7,7 @@ import { Logo } from "../Logo";
 
 /** Longer text reads better from a straight left edge. */
 const MAX_CENTERED_BODY_LENGTH = 240;
+const MAX_LARGE_TITLE_LENGTH = 32;
 const PREVIEW_LINE_COUNT = 3;
 
 type DialogContentProps = MessageParams & {
@@ -23,6 +24,9 @@ export function DialogContent({
   body,
   isPreview,
 }: DialogContentProps) {
+  const titleVariant =
+    title.length <= MAX_LARGE_TITLE_LENGTH ? "screenTitle" : "heading";
+
   return (
     <View style={{ gap: isPreview ? SPACING.md : SPACING.xxl }}>
       <View style={styles.header}>
@@ -42,7 +46,7 @@ export function DialogContent({
       <View style={{ gap: isPreview ? SPACING.xs : SPACING.md }}>
         {title !== "" && (
           <AppText
-            variant={isPreview ? "header" : "screenTitle"}
+            variant={isPreview ? "header" : titleVariant}
             role="heading"
             isCentered
             style={styles.title}

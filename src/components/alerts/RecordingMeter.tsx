@@ -9,7 +9,7 @@ import { clampNumber } from "@/utils/numbers";
 import { Figure } from "../Figure";
 
 const SAMPLE_INTERVAL_MS = 100;
-const METER_HEIGHT = 56;
+const METER_HEIGHT = 44;
 const BAR_WIDTH = 6;
 
 /** Each bar's share of `METER_HEIGHT` at full level. */
@@ -19,12 +19,13 @@ const BAR_WEIGHTS = [
 
 /** Shows a recording's elapsed time and input level. */
 export function RecordingMeter({
-  recording: { input, maxSeconds },
+  recording,
 }: {
-  recording: ActiveRecording;
+  recording: ActiveRecording | null;
 }) {
   const styles = useStyles();
-  const nowMs = useTickingTime(SAMPLE_INTERVAL_MS);
+  const { input, maxSeconds = 0 } = recording ?? {};
+  const nowMs = useTickingTime(SAMPLE_INTERVAL_MS, recording !== null);
   const elapsedSeconds =
     input ? Math.floor((nowMs - input.startedAtMs) / SECOND_MS) : 0;
   const level = input?.getLevel() ?? 0;
@@ -36,6 +37,7 @@ export function RecordingMeter({
           clampNumber(elapsedSeconds, 0, maxSeconds)
         )}
         size="large"
+        color={recording ? "text" : "tertiary"}
       />
       <View accessible role="img" aria-label="Input level" style={styles.bars}>
         {BAR_WEIGHTS.map((weight, index) => (
@@ -43,6 +45,7 @@ export function RecordingMeter({
             key={index}
             style={[
               styles.bar,
+              recording && styles.activeBar,
               { height: Math.max(BAR_WIDTH, METER_HEIGHT * weight * level) },
             ]}
           />
@@ -63,6 +66,7 @@ const useStyles = createStylesHook((colors) => ({
   bar: {
     width: BAR_WIDTH,
     borderRadius: RADIUS.pill,
-    backgroundColor: colors.error,
+    backgroundColor: colors.tertiary,
   },
+  activeBar: { backgroundColor: colors.error },
 }));

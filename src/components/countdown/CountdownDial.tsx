@@ -4,7 +4,11 @@ import { useDisplayContext } from "@/context/time-provider";
 import type { CountdownInterval } from "@/engine/timers/countdown";
 import { useCountdown } from "@/hooks/use-countdown";
 import { useColors } from "@/hooks/use-theme";
-import { formatTimePhrase } from "@/schedule/format-date-time";
+import {
+  formatTime,
+  formatTimePhrase,
+  isToday,
+} from "@/schedule/format-date-time";
 import { formatDigitalDuration } from "@/schedule/format-duration";
 import { AppText } from "../AppText";
 import { Figure } from "../Figure";
@@ -26,6 +30,8 @@ export function CountdownDial({ interval }: { interval: CountdownInterval }) {
   const colors = useColors();
   const context = useDisplayContext();
   const { remainingSeconds, remainingFraction } = useCountdown(interval);
+  const { endMs } = interval;
+  const endsToday = isToday(endMs, context);
   const angle = remainingFraction * 2 * Math.PI;
 
   return (
@@ -51,7 +57,10 @@ export function CountdownDial({ interval }: { interval: CountdownInterval }) {
         size={remainingSeconds < 3600 ? "large" : "medium"}
       />
       <AppText color="secondary" isCentered>
-        Ends {formatTimePhrase(interval.endMs, context)}
+        Ends{" "}
+        {endsToday ?
+          `at ${formatTime(endMs, context)}`
+        : formatTimePhrase(endMs, context)}
       </AppText>
     </View>
   );

@@ -44,7 +44,12 @@ export function NumberField({
         hasError={error !== undefined}
         trailing={
           unit && (
-            <AppText variant="smallBody" color="tertiary" aria-hidden>
+            <AppText
+              variant="smallBody"
+              color="tertiary"
+              aria-hidden
+              style={styles.unit}
+            >
               {unit}
             </AppText>
           )
@@ -61,6 +66,7 @@ function formatNumber(value: number): string {
 }
 
 const styles = StyleSheet.create({
+  unit: { alignSelf: "flex-end", paddingRight: 14, pointerEvents: "none" },
   largeInput: {
     paddingHorizontal: 0,
     fontSize: 36,

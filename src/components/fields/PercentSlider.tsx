@@ -1,4 +1,5 @@
 import Slider from "@react-native-community/slider";
+import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { SPACING, TOUCH_TARGET_SIZE } from "@/constants/theme";
 import { useColors } from "@/hooks/use-theme";
@@ -25,6 +26,8 @@ export function PercentSlider({
   onChange,
 }: PercentSliderProps) {
   const colors = useColors();
+  // Passing each new value back would make the native thumb jitter during a drag.
+  const [initialValue] = useState(value);
 
   return (
     <Field label={label} hint={hint}>
@@ -33,11 +36,11 @@ export function PercentSlider({
         <View style={styles.row}>
           <Icon name={icons.min} size={14} color="tertiary" />
           <Slider
-            aria-label={label}
+            accessibilityLabel={label}
             minimumValue={range.min}
             maximumValue={range.max}
             step={1}
-            value={value}
+            value={initialValue}
             minimumTrackTintColor={colors.accentFill}
             maximumTrackTintColor={colors.tertiary}
             thumbTintColor={colors.accentFill}

@@ -1,7 +1,9 @@
+import { StyleSheet } from "react-native";
 import {
   PERMISSION_LABELS,
   type PermissionName,
 } from "@/constants/permissions";
+import { SPACING } from "@/constants/theme";
 import {
   usePermissionStatuses,
   useTimerSelection,
@@ -42,6 +44,7 @@ export function PermissionRow({ name, isUrgent, usage }: PermissionRowProps) {
     <ListItem
       leading={<IconTile icon={icon} tone={isUrgent ? "accent" : "neutral"} />}
       title={PERMISSION_LABELS[name]}
+      style={styles.row}
       trailing={
         isPermissionMissing(status) ?
           <Button
@@ -71,3 +74,7 @@ function formatUsage(timerNames: string[]): string {
       "Not needed yet"
     : `Needed by ${formatList(timerNames, MAX_TIMER_NAME_COUNT)}`;
 }
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: 0, paddingVertical: SPACING.md },
+});

@@ -28,7 +28,7 @@ export const PERMISSION_TEXTS: Record<PermissionName, PermissionText> = {
   },
   hibernationExemption: {
     icon: "infinity",
-    purpose: "Keep firing if you don’t open the app for months",
+    purpose: "Keep firing after months away",
     request: "Android pauses apps that you haven’t opened for months.",
   },
   sms: {

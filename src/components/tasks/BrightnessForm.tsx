@@ -1,41 +1,97 @@
-import { BRIGHTNESS_RANGE, DEFAULT_BRIGHTNESS_LEVEL } from "@/tasks/brightness";
+import { StyleSheet } from "react-native";
+import Svg, { Circle, Line } from "react-native-svg";
+import { useColors } from "@/hooks/use-theme";
+import {
+  BRIGHTNESS_RANGE,
+  type BrightnessParams,
+  DEFAULT_BRIGHTNESS_LEVEL,
+} from "@/tasks/brightness";
+import { ChoiceChips } from "../ChoiceChips";
+import { Field } from "../fields/Field";
 import { PercentSlider } from "../fields/PercentSlider";
-import { type Option, OptionList } from "../OptionList";
+import { PreviewCard } from "./PreviewCard";
 import type { TaskFormProps } from "./task-form-props";
+
+const RAY_COUNT = 12;
+
+const MODE_CHOICES = [
+  { value: false, label: "Set level" },
+  { value: true, label: "Automatic" },
+];
 
 export function BrightnessForm({
   params: { level },
   onChange,
 }: TaskFormProps<"brightness">) {
-  const options: Option<typeof level>[] = [
-    {
-      value: level === "auto" ? DEFAULT_BRIGHTNESS_LEVEL : level,
-      icon: "sun",
-      label: "Set level",
-      description: "Stays at the level you choose",
-    },
-    {
-      value: "auto",
-      icon: "circle-half-stroke",
-      label: "Automatic",
-      description: "Follows the light around you",
-    },
-  ];
-  const setLevel = (newLevel: typeof level) => onChange({ level: newLevel });
-
   return (
     <>
-      <OptionList options={options} value={level} onChange={setLevel} />
+      <PreviewCard type="brightness">
+        <Sun level={level} />
+      </PreviewCard>
+      <Field
+        hint={
+          level === "auto" ?
+            "The screen follows the light around you."
+          : undefined
+        }
+      >
+        <ChoiceChips
+          label="Mode"
+          choices={MODE_CHOICES}
+          value={level === "auto"}
+          onChange={(isAutomatic) =>
+            onChange({ level: isAutomatic ? "auto" : DEFAULT_BRIGHTNESS_LEVEL })
+          }
+        />
+      </Field>
       {level !== "auto" && (
         <PercentSlider
           label="Level"
           hint="Android’s own slider uses another scale, so it may show a different value."
-          icons={{ min: "moon", max: "sun" }}
+          icons={{ min: "circle-half-stroke", max: "circle-half-stroke" }}
           range={BRIGHTNESS_RANGE}
           value={level}
-          onChange={setLevel}
+          onChange={(value) => onChange({ level: value })}
         />
       )}
     </>
   );
 }
+
+/** The rays grow with the level. For "auto" they run through every length. */
+function Sun({ level }: BrightnessParams) {
+  const color = useColors().success;
+
+  return (
+    <Svg
+      aria-hidden
+      width={112}
+      height={112}
+      viewBox="-50 -50 100 100"
+      style={styles.sun}
+    >
+      <Circle r={17} fill={color} />
+      {Array.from({ length: RAY_COUNT }, (_, index) => {
+        const fraction =
+          level === "auto" ?
+            (index + 1) / RAY_COUNT
+          : level / BRIGHTNESS_RANGE.max;
+        return (
+          <Line
+            key={index}
+            y1={-27}
+            y2={-27 - 20 * fraction}
+            stroke={color}
+            strokeWidth={5}
+            strokeLinecap="round"
+            transform={`rotate(${(index * 360) / RAY_COUNT})`}
+          />
+        );
+      })}
+    </Svg>
+  );
+}
+
+const styles = StyleSheet.create({
+  sun: { alignSelf: "center" },
+});

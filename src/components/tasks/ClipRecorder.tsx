@@ -51,25 +51,23 @@ export function ClipRecorder({
     if (clip && isMountedRef.current) onRecorded(clip.id);
   }
 
-  if (!recording) {
-    return (
-      <Button
-        label="Record"
-        icon="microphone"
-        variant="secondary"
-        onPress={() => recordClip().catch(showError)}
-      />
-    );
-  }
   return (
     <PreviewCard type="recordPlay">
       <RecordingMeter recording={recording} />
-      <Button
-        label="Stop"
-        icon="stop"
-        variant="destructive"
-        onPress={recording.stop}
-      />
+      {recording ?
+        <Button
+          label="Stop"
+          icon="stop"
+          variant="destructive"
+          onPress={recording.stop}
+        />
+      : <Button
+          label="Record"
+          icon="microphone"
+          variant="secondary"
+          onPress={() => recordClip().catch(showError)}
+        />
+      }
     </PreviewCard>
   );
 }

@@ -1,4 +1,3 @@
-import { useState } from "react";
 import { useLoadStatus } from "@/context/engine-state";
 import { useEngine, usePlatform } from "@/context/services";
 import { useClipOptions } from "@/hooks/use-clip-options";
@@ -28,7 +27,7 @@ const ACTION_OPTIONS: Option<RecordPlayParams["action"]>[] = [
     value: "record",
     icon: "microphone",
     label: "Record a clip",
-    description: "When the timer fires, always on screen",
+    description: "When the timer fires",
   },
 ];
 
@@ -41,23 +40,22 @@ export function RecordPlayForm({
   const { generateId } = usePlatform();
   const status = useLoadStatus("clips");
   const clipOptions = useClipOptions();
-  const [newClipId] = useState(() => generateId());
 
-  const isRecording = params.action === "record";
+  const isRecordTask = params.action === "record";
   const isKnownClip = clipOptions.some(
     ({ clipId }) => clipId === params.clipId
   );
   const newClipOption = {
-    clipId: isKnownClip ? newClipId : params.clipId,
+    clipId: isKnownClip ? "" : params.clipId,
     timerNames: [],
   };
-  const options = isRecording ? [newClipOption, ...clipOptions] : clipOptions;
-  const selectClip = (clipId: string) => onChange({ clipId });
+  const options = isRecordTask ? [newClipOption, ...clipOptions] : clipOptions;
+  const selectClip = (clipId: string) =>
+    onChange({ clipId: clipId || generateId() });
 
   // Recording starts on a new clip, so that it replaces none unless the user chooses to.
   function changeAction(action: RecordPlayParams["action"]) {
-    if (action === params.action) return;
-    if (action === "record") onChange({ action, clipId: newClipId });
+    if (action === "record") onChange({ action, clipId: generateId() });
     else
       onChange({
         ...recordPlayDefinition.defaultParams,
@@ -73,19 +71,21 @@ export function RecordPlayForm({
         value={params.action}
         onChange={changeAction}
       />
-      {isRecording && (
+      {!isRecordTask && <ClipRecorder onRecorded={selectClip} />}
+      {isRecordTask && (
         <NumberField
           label="Record for"
           unit="sec"
+          hint="A screen with Stop always shows while it records."
           initialValue={params.recordSeconds}
           error={errors.recordSeconds}
           onChange={(recordSeconds) => onChange({ recordSeconds })}
         />
       )}
       <Field
-        label={isRecording ? "Save as" : "Clips"}
+        label={isRecordTask ? "Save as" : "Clips"}
         hint={
-          isRecording ?
+          isRecordTask ?
             "Each run, and Test, replaces the chosen clip with the new recording."
           : undefined
         }
@@ -99,7 +99,7 @@ export function RecordPlayForm({
           />
         )}
         {status === "ready" &&
-          !isRecording &&
+          !isRecordTask &&
           !isKnownClip &&
           params.clipId !== "" && (
             <Notice
@@ -124,7 +124,6 @@ export function RecordPlayForm({
           </Card>
         )}
       </Field>
-      {!isRecording && <ClipRecorder onRecorded={selectClip} />}
     </>
   );
 }

@@ -6,6 +6,7 @@ import {
 import { Field } from "../fields/Field";
 import { Notice } from "../Notice";
 import { OptionList } from "../OptionList";
+import { SettingPreview } from "./SettingPreview";
 import type { TaskFormProps } from "./task-form-props";
 
 const DETAILS: Record<SoundProfile, { icon: string; description: string }> = {
@@ -30,6 +31,11 @@ export function SoundProfileForm({
 }: TaskFormProps<"soundProfile">) {
   return (
     <>
+      <SettingPreview
+        type="soundProfile"
+        icon={DETAILS[params.profile].icon}
+        title={`${SOUND_PROFILE_LABELS[params.profile]} mode`}
+      />
       <Field hint="The profile stays until something changes it. To switch back later, add a second timer, or duplicate this one.">
         <OptionList
           options={OPTIONS}

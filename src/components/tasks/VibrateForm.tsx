@@ -1,13 +1,7 @@
-import { Fragment } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { SECOND_MS } from "@/constants/time";
-import { createStylesHook } from "@/hooks/use-theme";
 import { formatDuration } from "@/schedule/format-duration";
-import {
-  getVibrationLengthMs,
-  vibrateDefinition,
-  type VibrateParams,
-} from "@/tasks/vibrate";
+import { getVibrationLengthMs, vibrateDefinition } from "@/tasks/vibrate";
 import { getFieldErrors, getFirstError } from "@/utils/validation";
 import { AppText } from "../AppText";
 import { Columns } from "../Columns";
@@ -15,9 +9,9 @@ import { NumberField } from "../fields/NumberField";
 import { Figure } from "../Figure";
 import { PreviewCard } from "./PreviewCard";
 import type { TaskFormProps } from "./task-form-props";
+import { VibrationWave } from "./VibrationWave";
 
 export function VibrateForm({ params, onChange }: TaskFormProps<"vibrate">) {
-  const styles = useStyles();
   // The drawing needs valid values, so this form shows its errors as the user types.
   const errors = getFieldErrors(vibrateDefinition.paramsSchema, params);
   const isValid = getFirstError(errors) === undefined;
@@ -34,7 +28,7 @@ export function VibrateForm({ params, onChange }: TaskFormProps<"vibrate">) {
             Total length
           </AppText>
         </View>
-        <View style={styles.pattern}>{isValid && <Pulses {...params} />}</View>
+        <VibrationWave params={isValid ? params : null} />
       </PreviewCard>
       <NumberField
         label="Count"
@@ -65,18 +59,6 @@ export function VibrateForm({ params, onChange }: TaskFormProps<"vibrate">) {
   );
 }
 
-/** Draws vibrations and pauses to scale. */
-function Pulses({ count, durationMs, intervalMs }: VibrateParams) {
-  const styles = useStyles();
-
-  return Array.from({ length: count }, (_, index) => (
-    <Fragment key={index}>
-      {index > 0 && <View style={[styles.pause, { flexGrow: intervalMs }]} />}
-      <View style={[styles.pulse, { flexGrow: durationMs }]} />
-    </Fragment>
-  ));
-}
-
 function formatLength(lengthMs: number): string {
   const seconds = lengthMs / SECOND_MS;
   return seconds < 60 ?
@@ -84,14 +66,6 @@ function formatLength(lengthMs: number): string {
     : formatDuration(Math.round(seconds));
 }
 
-const useStyles = createStylesHook((colors) => ({
+const styles = StyleSheet.create({
   total: { alignItems: "center" },
-  pattern: { height: 56, flexDirection: "row", alignItems: "center" },
-  pulse: {
-    minWidth: 1,
-    height: "100%",
-    borderRadius: 6,
-    backgroundColor: colors.info,
-  },
-  pause: { height: 2, backgroundColor: colors.progressFill },
-}));
+});

@@ -10,9 +10,11 @@ import { type Choice, ChoiceChips } from "../ChoiceChips";
 import { Field } from "../fields/Field";
 import { TimeFigure } from "../Figure";
 import { Icon } from "../Icon";
+import { PhoneFrame } from "./PhoneFrame";
 import { PreviewCard } from "./PreviewCard";
 import type { TaskFormProps } from "./task-form-props";
 
+const PHONE_WIDTH = 122;
 const HOME_ICON_COUNT = 8;
 
 const TARGET_CHOICES: Choice<WallpaperTarget>[] = [
@@ -94,14 +96,14 @@ function PhonePreview({
 
   if (!imageUri) {
     return (
-      <View style={[styles.phone, styles.emptyPhone]}>
+      <PhoneFrame width={PHONE_WIDTH}>
         <Icon name="image" size={28} color="tertiary" />
-      </View>
+      </PhoneFrame>
     );
   }
 
   return (
-    <View style={styles.phone}>
+    <PhoneFrame width={PHONE_WIDTH}>
       <Image
         source={{ uri: imageUri }}
         alt={`Your image on the ${screen} screen`}
@@ -119,23 +121,14 @@ function PhonePreview({
           ))}
         </View>
       }
-    </View>
+    </PhoneFrame>
   );
 }
 
 const useStyles = createStylesHook((colors) => ({
   phones: { flexDirection: "row", justifyContent: "center", gap: SPACING.md },
-  phone: {
-    width: 122,
-    height: 256,
-    overflow: "hidden",
-    borderWidth: 4,
-    borderRadius: RADIUS.sheet,
-    borderColor: colors.cardEdge,
-    backgroundColor: colors.background,
-  },
-  emptyPhone: { alignItems: "center", justifyContent: "center" },
   lockScreen: {
+    alignSelf: "stretch",
     flex: 1,
     alignItems: "center",
     gap: SPACING.sm,

@@ -2,6 +2,7 @@ import { ANDROID_10_API_LEVEL } from "@/constants/api-levels";
 import { usePlatform } from "@/context/services";
 import { Notice } from "../Notice";
 import { OptionList } from "../OptionList";
+import { SettingPreview } from "./SettingPreview";
 import type { TaskFormProps } from "./task-form-props";
 
 const OPTIONS = [
@@ -27,6 +28,12 @@ export function WifiForm({ params, onChange }: TaskFormProps<"wifi">) {
 
   return (
     <>
+      <SettingPreview
+        type="wifi"
+        icon="wifi"
+        title={params.on ? "Wi-Fi on" : "Wi-Fi off"}
+        isOff={!params.on}
+      />
       <OptionList
         options={OPTIONS}
         value={params.on}

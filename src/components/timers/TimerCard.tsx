@@ -2,6 +2,7 @@ import { StyleSheet, View } from "react-native";
 import { SPACING, TONES } from "@/constants/theme";
 import { useIsPermissionMissing } from "@/context/engine-state";
 import { useDisplayContext } from "@/context/time-provider";
+import type { RunOutcome } from "@/db/run-log-entry";
 import type { Timer } from "@/db/timer";
 import { parseIsoDateTime, parseIsoTime } from "@/schedule/calendar";
 import {
@@ -22,6 +23,14 @@ import { PauseStatus } from "./PauseStatus";
 
 const MAX_TASK_ICON_COUNT = 3;
 const TASK_ICON_SIZE = 26;
+
+const LAST_RESULT_LABELS: Record<RunOutcome, string> = {
+  running: "Started",
+  ok: "Ran",
+  skipped: "Task skipped",
+  failed: "Failed",
+  missed: "Missed",
+};
 
 type TimerProps = { timer: Timer };
 
@@ -124,13 +133,13 @@ function LastResult({ timer: { openRuns, lastRun } }: TimerProps) {
   }
   if (!lastRun) return null;
 
-  const { icon, label, tone } = OUTCOME_APPEARANCES[lastRun.outcome];
+  const { icon, tone } = OUTCOME_APPEARANCES[lastRun.outcome];
   const day = formatInlineDay(Date.parse(lastRun.firedAt), context);
   return (
     <StatusLine
       icon={icon}
       color={TONES[tone].foreground}
-      text={`${lastRun.outcome === "ok" ? "Ran" : label} ${day}`}
+      text={`${LAST_RESULT_LABELS[lastRun.outcome]} ${day}`}
     />
   );
 }

@@ -1,0 +1,94 @@
+import { screen } from "@testing-library/react-native";
+import {
+  advanceBy,
+  advanceTo,
+  openNewTask,
+  press,
+} from "@test/support/render-app";
+import { createTestPhone } from "@test/support/test-phone";
+
+let phone;
+beforeEach(async () => {
+  phone = createTestPhone();
+  await openNewTask(phone, "Recording");
+});
+
+async function recordClip() {
+  await press("Record");
+  await advanceBy(phone, 4000);
+  await press("Stop");
+}
+
+test("Record shows the elapsed time", async () => {
+  await press("Record");
+  await advanceBy(phone, 4000);
+  expect(screen.getByText("00:04")).toBeOnTheScreen();
+});
+
+test("Stop saves a clip and selects it", async () => {
+  await recordClip();
+  await press("Done", "Save");
+  expect(phone.readClips()).toMatchObject([
+    { id: phone.readTimer().tasks[0].params.clipId, durationSec: 4 },
+  ]);
+});
+
+test("leaving the editor closes the microphone and keeps the clip", async () => {
+  await press("Record");
+  await advanceBy(phone, 2000);
+  await press("Back");
+  expect(phone.audioRecorder.isRecording).toBe(false);
+  expect(phone.readClips()).toHaveLength(1);
+});
+
+test("Record says why it did nothing when the microphone is refused", async () => {
+  phone.setPermission("microphone", "denied");
+  phone.permissions.answerRequest = async () => "denied";
+  await press("Record");
+  expect(
+    screen.getByText("To record, this needs the microphone.")
+  ).toBeOnTheScreen();
+});
+
+test("a clip plays from the list", async () => {
+  await recordClip();
+  await press("Play clip");
+  expect(phone.audioPlayer.getPlayingUris()).toEqual([
+    phone.readClips()[0].fileUri,
+  ]);
+});
+
+test("deleting a clip that a timer uses names that timer first", async () => {
+  await recordClip();
+  await press(
+    "Done",
+    "Save",
+    "New timer",
+    "Add task",
+    "Recording",
+    "Delete clip"
+  );
+  expect(screen.getByText(/^It is used by Morning\./)).toBeOnTheScreen();
+});
+
+test("a confirmed Delete removes the clip and its file", async () => {
+  await recordClip();
+  await press("Delete clip", "Delete");
+  expect([...phone.readClips(), ...phone.files.documents]).toEqual([]);
+});
+
+test("a play task can choose the clip that a record task has yet to make", async () => {
+  await press(
+    "Record a clip",
+    "Done",
+    "Add task",
+    "Recording",
+    "Clip of Morning",
+    "Done",
+    "Save"
+  );
+  await advanceTo(phone, "2027-01-08T08:01");
+  expect(phone.audioPlayer.playbacks).toMatchObject([
+    { uri: phone.readClips()[0].fileUri },
+  ]);
+});
