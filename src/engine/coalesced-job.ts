@@ -3,7 +3,6 @@ import type { SerialQueue } from "@/utils/serial-queue";
 export type CoalescedJob = {
   /** Settles with the next run of the job. Requests made before it starts share that run. */
   request(): Promise<void>;
-  isQueued(): boolean;
 };
 
 export function createCoalescedJob(
@@ -20,6 +19,5 @@ export function createCoalescedJob(
       });
       return queuedRun;
     },
-    isQueued: () => queuedRun !== null,
   };
 }

@@ -84,14 +84,14 @@ export function createDispatcher({
     }
   }
 
-  /** After a kill, only the retry alarm would report an open run or repeat a queued step. */
+  /** After a kill, only the retry alarm would report an open run or repeat a failed step. */
   async function cancelRetryWhenIdle(): Promise<void> {
     await runManager.waitUntilIdle();
     await timerQueue.enqueue(async () => {
       const hasOpenRun = (await timers.read()).some(
         ({ openRuns }) => openRuns.length > 0
       );
-      if (hasOpenRun || hasPreviousStepFailed || stepJob.isQueued()) return;
+      if (hasOpenRun || hasPreviousStepFailed) return;
       await alarms.cancelRetry();
     });
   }

@@ -8,5 +8,6 @@ export type Alarms = {
   cancel(timerId: string): Promise<void>;
   /** Replaces the single retry alarm with one 5 minutes of elapsed time ahead. */
   setRetry(): Promise<void>;
+  /** Does nothing when a receiver has set the retry alarm since the last `setRetry`. */
   cancelRetry(): Promise<void>;
 };

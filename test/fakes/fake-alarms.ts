@@ -14,6 +14,7 @@ export function createFakeAlarms(
   const timesByTimerId = new Map<string, number>();
   const timeoutsByTimerId = new Map<string, CancelTimeout>();
   let cancelRetryTimeout: CancelTimeout | null = null;
+  let hasUnhandledBroadcast = false;
 
   function assertPermission(): void {
     if (!permissions.isGranted("exactAlarms"))
@@ -61,15 +62,22 @@ export function createFakeAlarms(
     cancel: async (timerId) => removeAlarm(timerId),
     async setRetry() {
       assertPermission();
+      hasUnhandledBroadcast = false;
       addRetryAlarm();
     },
-    cancelRetry: async () => removeRetryAlarm(),
+    async cancelRetry() {
+      if (!hasUnhandledBroadcast) removeRetryAlarm();
+    },
   };
 
   return {
     ...alarms,
     timesByTimerId,
-    addRetryAlarm,
+    /** Sets the retry alarm as a receiver does. */
+    addRetryAlarm() {
+      hasUnhandledBroadcast = true;
+      addRetryAlarm();
+    },
     hasRetryAlarm: () => cancelRetryTimeout !== null,
     /** Delivers an alarm now, whether or not one is set or due. */
     fireAlarm,

@@ -266,26 +266,16 @@ test("alarms that arrive together share one step", async () => {
   expect(stepCount.getState()).toBe(previousStepCount + 1);
 });
 
-test("a step that is killed after waiting for a save is retried", async () => {
-  await phone.saveTimer();
-  let finishSave;
-  const slowCall = new Promise((resolve) => (finishSave = resolve));
-  // A save during a run's closing write is queued ahead of the retry's cancellation.
-  const unsubscribe = phone.getEngine().state.timers.subscribe(({ items }) => {
-    if (!items[0].lastRun) return;
-    unsubscribe();
-    jest.spyOn(phone.alarms, "set").mockReturnValueOnce(slowCall);
-    phone.saveTimer();
+test("a killed step is retried although its broadcast raced the retry's cancellation", async () => {
+  const unsubscribe = phone.onCall((name, phase) => {
+    if (name !== "alarms.cancelRetry") return;
+    if (phase === "call") phone.alarms.fireAlarm(TIMER_ID);
+    else phone.killProcess();
   });
+  await phone.saveTimer();
+  unsubscribe();
   await phone.advanceTo("2027-01-08T08:00");
-
-  await phone.setZone("Europe/London");
-  jest
-    .spyOn(phone.permissions, "getStatus")
-    .mockImplementationOnce(async () => phone.killProcess());
-  finishSave();
-  await phone.advanceBy(RETRY_DELAY_MS);
-  expect(phone.readTimer().nextFireAt).toBe("2027-01-09T08:00:00+00:00");
+  expect(getRunCount()).toBe(1);
 });
 
 test("a step that fails when the app opens sets the retry alarm", async () => {
