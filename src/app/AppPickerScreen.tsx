@@ -20,7 +20,7 @@ const getKey = (app: LaunchableApp) => app.packageName;
 export function AppPickerScreen({ navigation }: ScreenProps<"AppPicker">) {
   const { apps } = usePlatform();
   const task = useEditedTask();
-  const { setTask } = useTaskEditorActions();
+  const { updateParams } = useTaskEditorActions();
 
   const loadApps = useCallback(async () => {
     const collator = new Intl.Collator();
@@ -32,7 +32,7 @@ export function AppPickerScreen({ navigation }: ScreenProps<"AppPicker">) {
   if (task.type !== "appControl") return null;
 
   const selectApp = (app: LaunchableApp) => {
-    setTask({ ...task, params: { ...task.params, ...app } });
+    updateParams(task, app);
     navigation.goBack();
   };
 

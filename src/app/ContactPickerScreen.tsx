@@ -37,7 +37,7 @@ export function ContactPickerScreen({
   navigation,
 }: ScreenProps<"ContactPicker">) {
   const task = useEditedTask();
-  const { setTask } = useTaskEditorActions();
+  const { updateParams } = useTaskEditorActions();
   const status = usePermissionStatuses().contacts;
   const requestPermission = useRequestPermission();
   if (task.type !== "groupSms") return null;
@@ -72,9 +72,7 @@ export function ContactPickerScreen({
     >
       <ContactList
         recipients={recipients}
-        onChange={(value) =>
-          setTask({ ...task, params: { ...task.params, recipients: value } })
-        }
+        onChange={(value) => updateParams(task, { recipients: value })}
       />
     </Screen>
   );

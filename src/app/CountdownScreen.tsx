@@ -12,17 +12,15 @@ import { Section } from "@/components/Section";
 import { TaskSummary } from "@/components/tasks/TaskSummary";
 import { SPACING } from "@/constants/theme";
 import { useTimer } from "@/context/engine-state";
-import { useOverlayActions } from "@/context/overlay-store";
-import { useEngine } from "@/context/services";
 import { getCountdownInterval } from "@/engine/timers/countdown";
 import type { ScreenProps } from "@/hooks/use-app-navigation";
+import { useCancelCountdown } from "@/hooks/use-cancel-countdown";
 
 export function CountdownScreen({
   navigation,
   route,
 }: ScreenProps<"Countdown">) {
-  const engine = useEngine();
-  const { showError } = useOverlayActions();
+  const cancelCountdown = useCancelCountdown();
   const timer = useTimer(route.params.timerId);
   const interval = timer && getCountdownInterval(timer);
   const shouldClose = useIsFocused() && !interval;
@@ -39,10 +37,9 @@ export function CountdownScreen({
       footer={
         <Button
           label="Cancel"
+          ignoresSecondTap
           variant="secondary"
-          onPress={() =>
-            engine.setTimerEnabled(timer.id, false).catch(showError)
-          }
+          onPress={() => cancelCountdown(timer)}
         />
       }
     >

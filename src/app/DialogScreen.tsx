@@ -60,6 +60,7 @@ export function DialogScreen({
           {error !== null && <Notice tone="error" message={error} />}
           <Button
             label="OK"
+            ignoresSecondTap
             style={styles.button}
             onPress={acknowledgeDialog}
           />

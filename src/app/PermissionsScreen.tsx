@@ -2,10 +2,7 @@ import { Fragment } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 import { Card, CardDivider } from "@/components/Card";
 import { Notice } from "@/components/Notice";
-import {
-  formatMissingCount,
-  PERMISSION_TEXTS,
-} from "@/components/permissions/permission-text";
+import { describeMissingPermissions } from "@/components/permissions/permission-text";
 import { PermissionRow } from "@/components/permissions/PermissionRow";
 import { Screen, screenStyles } from "@/components/Screen";
 import { ScreenHeader } from "@/components/ScreenHeader";
@@ -63,7 +60,7 @@ export function PermissionsScreen() {
                   {index > 0 && <CardDivider />}
                   <PermissionRow
                     name={name}
-                    isUrgent={missingNames.includes(name)}
+                    isMissingAndRequired={missingNames.includes(name)}
                     usage={GENERAL_USAGES[name]}
                   />
                 </Fragment>
@@ -92,17 +89,7 @@ function Summary({ missingNames }: { missingNames: PermissionName[] }) {
       />
     );
   }
-  const message =
-    missingNames.includes("exactAlarms") ?
-      PERMISSION_TEXTS.exactAlarms.request
-    : `Some tasks can’t run without ${missingNames.length === 1 ? "it" : "them"}.`;
-  return (
-    <Notice
-      tone="accent"
-      title={formatMissingCount(missingNames.length)}
-      message={message}
-    />
-  );
+  return <Notice tone="accent" {...describeMissingPermissions(missingNames)} />;
 }
 
 function RestrictedSettingsNotice() {

@@ -35,16 +35,16 @@ const MAX_RESULT_HEIGHT = 160;
 
 export function TaskEditorScreen({ navigation }: ScreenProps<"TaskEditor">) {
   const task = useEditedTask();
-  const { setTask } = useTaskEditorActions();
+  const { updateParams } = useTaskEditorActions();
   const { upsertTask } = useTimerEditorActions();
   const { showConfirmation } = useOverlayActions();
-  const { activeTask, outcome, startTest, stopTest, clearOutcome } =
+  const { isActive, outcome, startTest, stopTest, clearOutcome } =
     useTaskTest();
   const disableGuard = useDiscardGuard(useIsTaskChanged(), "task");
   const scrollViewRef = useRef<ScrollView>(null);
   const [rejectedSubmitCount, setRejectedSubmitCount] = useState(0);
 
-  // The request for the permission that a test lacked may be below the fold.
+  // The request for the permission that a test lacked may be outside the viewport.
   useEffect(() => {
     if (outcome?.missingPermission) scrollViewRef.current?.scrollToEnd();
   }, [outcome]);
@@ -65,15 +65,15 @@ export function TaskEditorScreen({ navigation }: ScreenProps<"TaskEditor">) {
     });
   }
 
-  function keepTask(validTask: Task) {
+  function commitTask(validTask: Task) {
     upsertTask(validTask);
     disableGuard();
     navigation.popTo("TimerEditor", {});
   }
 
-  function changeTask(changedTask: Task) {
-    if (!activeTask) clearOutcome();
-    setTask(changedTask);
+  function changeParams(changes: Partial<Task["params"]>) {
+    if (!isActive) clearOutcome();
+    updateParams(task, changes);
   }
 
   return (
@@ -83,7 +83,7 @@ export function TaskEditorScreen({ navigation }: ScreenProps<"TaskEditor">) {
         <>
           {outcome && <TestResult outcome={outcome} />}
           <Columns>
-            {activeTask && outcome ?
+            {isActive && outcome ?
               <Button
                 label="Stop"
                 icon="stop"
@@ -94,11 +94,11 @@ export function TaskEditorScreen({ navigation }: ScreenProps<"TaskEditor">) {
                 label="Test"
                 icon="play"
                 variant="secondary"
-                isBusy={activeTask !== null}
+                isBusy={isActive}
                 onPress={() => submitTask(confirmTest)}
               />
             }
-            <Button label="Done" onPress={() => submitTask(keepTask)} />
+            <Button label="Done" onPress={() => submitTask(commitTask)} />
           </Columns>
         </>
       }
@@ -112,7 +112,7 @@ export function TaskEditorScreen({ navigation }: ScreenProps<"TaskEditor">) {
           <TaskForm
             task={task}
             errors={rejectedSubmitCount > 0 ? validateTask(task) : {}}
-            onChange={changeTask}
+            onChange={changeParams}
           />
           <PermissionNotice names={getTaskPermissions(task)} />
         </ErrorScrollArea>

@@ -1,10 +1,10 @@
-import { useIsFocused } from "@react-navigation/native";
-import { useEffect, useRef, useState } from "react";
+import { useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import DraggableFlatList, {
   type RenderItemParams,
 } from "react-native-draggable-flatlist";
 import type { FlatList } from "react-native-gesture-handler";
+import { FadeIn } from "react-native-reanimated";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
 import { Columns } from "@/components/Columns";
@@ -16,6 +16,7 @@ import { PermissionNotice } from "@/components/permissions/PermissionNotice";
 import { Screen, screenStyles } from "@/components/Screen";
 import { ScreenHeader } from "@/components/ScreenHeader";
 import { Section } from "@/components/Section";
+import { TaskCount } from "@/components/tasks/TaskCount";
 import { TextButton } from "@/components/TextButton";
 import { DraftTaskRow } from "@/components/timer-editor/DraftTaskRow";
 import {
@@ -27,7 +28,6 @@ import { ScheduleSection } from "@/components/timer-editor/ScheduleSection";
 import { MAX_TASK_COUNT } from "@/constants/limits";
 import { GUTTER, SPACING, TOUCH_TARGET_SIZE } from "@/constants/theme";
 import { useTimer } from "@/context/engine-state";
-import { useOverlayActions } from "@/context/overlay-store";
 import {
   useDraftId,
   useDraftTasks,
@@ -36,13 +36,11 @@ import {
 import { TASK_LIMIT_MESSAGE } from "@/engine/timers/apply-draft";
 import { type ScreenProps, useAppNavigation } from "@/hooks/use-app-navigation";
 import { useSaveTimer } from "@/hooks/use-save-timer";
+import { useScrollToNewItem } from "@/hooks/use-scroll-to-new-item";
 import type { Task } from "@/tasks/task";
 
 /** Limits the drag gesture to the column of handles, so it never competes with scrolling elsewhere. */
 const DRAG_AREA = { right: 0, width: GUTTER + TOUCH_TARGET_SIZE };
-
-/** Past any content. `scrollToEnd` would stop short of a row that is not measured yet. */
-const END_OFFSET = 100_000;
 
 const getKey = (task: Task) => task.id;
 const renderRow = ({ item, isActive, drag }: RenderItemParams<Task>) => (
@@ -58,27 +56,12 @@ export function TimerEditorScreen({
   const timerId = useDraftId();
   const tasks = useDraftTasks();
   const { moveTask } = useTimerEditorActions();
-  const { hideToast } = useOverlayActions();
   const listRef = useRef<FlatList<Task>>(null);
   const [isNewTimer] = useState(useTimer(timerId) === undefined);
   const [rejectedSaveCount, setRejectedSaveCount] = useState(0);
   const showsErrors = rejectedSaveCount > 0;
 
-  // A task that was just added is below the fold, so the list scrolls to it.
-  const taskCountRef = useRef(tasks.length);
-  const isFocused = useIsFocused();
-  useEffect(() => {
-    if (!isFocused) return;
-    if (tasks.length > taskCountRef.current)
-      listRef.current?.scrollToOffset({ offset: END_OFFSET, animated: false });
-    taskCountRef.current = tasks.length;
-  }, [isFocused, tasks.length]);
-
-  // Undo must not outlive the draft that it applies to.
-  useEffect(
-    () => navigation.addListener("beforeRemove", hideToast),
-    [hideToast, navigation]
-  );
+  useScrollToNewItem(listRef, tasks.length);
 
   return (
     <Screen
@@ -105,6 +88,7 @@ export function TimerEditorScreen({
         keyExtractor={getKey}
         renderItem={renderRow}
         initialNumToRender={MAX_TASK_COUNT}
+        itemEnteringAnimation={FadeIn}
         activationDistance={10}
         dragHitSlop={DRAG_AREA}
         keyboardShouldPersistTaps="handled"
@@ -125,7 +109,10 @@ export function TimerEditorScreen({
               <PermissionNotice names={["exactAlarms"]} />
               <FireTimePreview />
             </Section>
-            <Section title="Tasks" />
+            <Section
+              title="Tasks"
+              accessory={tasks.length > 0 && <TaskCount tasks={tasks} />}
+            />
           </ErrorScrollArea>
         }
         ListFooterComponent={
@@ -157,7 +144,12 @@ function Footer({ onInvalid }: { onInvalid(): void }) {
       {saveError !== null && <Notice tone="error" message={saveError} />}
       <Columns>
         {!hasTasks && <AddTaskButton />}
-        <Button label="Save" isBusy={isSaving} onPress={saveTimer} />
+        <Button
+          label="Save"
+          ignoresSecondTap
+          isBusy={isSaving}
+          onPress={saveTimer}
+        />
       </Columns>
     </>
   );

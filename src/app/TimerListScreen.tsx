@@ -1,5 +1,5 @@
-import { useEffect } from "react";
-import type { ListRenderItemInfo } from "react-native";
+import { useEffect, useRef } from "react";
+import type { FlatList, ListRenderItemInfo } from "react-native";
 import Animated, { LinearTransition } from "react-native-reanimated";
 import { RunningBars } from "@/components/countdown/RunningBars";
 import { IconButton } from "@/components/IconButton";
@@ -23,6 +23,7 @@ import { useDisplayContext } from "@/context/time-provider";
 import { isCountdownRunning } from "@/engine/timers/countdown";
 import type { ScreenProps } from "@/hooks/use-app-navigation";
 import { useOpenTimerEditor } from "@/hooks/use-open-timer-editor";
+import { useScrollToNewItem } from "@/hooks/use-scroll-to-new-item";
 import { createStylesHook } from "@/hooks/use-theme";
 
 const FLOATING_BUTTON_SIZE = 56;
@@ -44,6 +45,9 @@ export function TimerListScreen({ navigation }: ScreenProps<"TimerList">) {
   );
   const soundSource = useSoundSources().at(-1);
   const hasTimers = timerIds.length > 0;
+
+  const listRef = useRef<FlatList<string>>(null);
+  useScrollToNewItem(listRef, status === "ready" ? timerIds.length : null);
 
   // This screen is always mounted, so it answers a tap on a problem notification.
   const isRunLogRequested = useIsRunLogRequested();
@@ -80,11 +84,13 @@ export function TimerListScreen({ navigation }: ScreenProps<"TimerList">) {
       {status === "ready" && !hasTimers && <EmptyTimerList />}
       {hasTimers && (
         <Animated.FlatList
+          ref={listRef}
           data={timerIds}
           keyExtractor={getKey}
           renderItem={renderRow}
           initialNumToRender={6}
           windowSize={7}
+          skipEnteringExitingAnimations
           itemLayoutAnimation={LinearTransition}
           ListHeaderComponent={TimerListBanners}
           contentContainerStyle={styles.list}
@@ -105,8 +111,9 @@ const useStyles = createStylesHook((colors) => ({
     height: FLOATING_BUTTON_SIZE,
     borderRadius: RADIUS.pill,
     backgroundColor: colors.accentFill,
-    boxShadow: [
-      { offsetX: 0, offsetY: 4, blurRadius: 12, color: colors.shadow },
-    ],
+    // The ring keeps the button apart from the amber switches that scroll below it.
+    outlineStyle: "solid",
+    outlineWidth: SPACING.xs,
+    outlineColor: colors.background,
   },
 }));

@@ -11,7 +11,10 @@ const VARIANTS = {
   destructive: { fill: "dangerFill", foreground: "onDangerFill" },
 } satisfies Record<string, { fill: ColorName; foreground: ColorName }>;
 
-type ButtonProps = Pick<TouchableProps, "style" | "aria-label"> & {
+type ButtonProps = Pick<
+  TouchableProps,
+  "style" | "aria-label" | "ignoresSecondTap"
+> & {
   label: string;
   icon?: string;
   variant?: keyof typeof VARIANTS;

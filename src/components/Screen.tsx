@@ -5,7 +5,7 @@ import { SafeAreaView } from "react-native-safe-area-context";
 import { GUTTER, SPACING } from "@/constants/theme";
 import { ToastBar } from "./ToastBar";
 
-type ScreenProps = PropsWithChildren<{
+type ScreenLayoutProps = PropsWithChildren<{
   header: ReactNode;
   /** Stays at the bottom, above the gesture bar and the keyboard. */
   footer?: ReactNode;
@@ -17,7 +17,7 @@ export function Screen({
   footer,
   floatingButton,
   children,
-}: ScreenProps) {
+}: ScreenLayoutProps) {
   const isFocused = useIsFocused();
 
   return (

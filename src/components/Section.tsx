@@ -1,17 +1,19 @@
-import type { PropsWithChildren } from "react";
+import type { PropsWithChildren, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { SPACING } from "@/constants/theme";
 import { AppText } from "./AppText";
 
-export function Section({
-  title,
-  children,
-}: PropsWithChildren<{ title: string }>) {
+type SectionProps = PropsWithChildren<{ title: string; accessory?: ReactNode }>;
+
+export function Section({ title, accessory, children }: SectionProps) {
   return (
     <View style={styles.section}>
-      <AppText variant="section" role="heading">
-        {title}
-      </AppText>
+      <View style={styles.heading}>
+        <AppText variant="section" role="heading" style={styles.title}>
+          {title}
+        </AppText>
+        {accessory}
+      </View>
       {children}
     </View>
   );
@@ -19,4 +21,6 @@ export function Section({
 
 const styles = StyleSheet.create({
   section: { gap: SPACING.sm },
+  heading: { flexDirection: "row", alignItems: "center" },
+  title: { flex: 1 },
 });

@@ -58,7 +58,6 @@ function OpenSheet({ sheet }: { sheet: Sheet }) {
     <Animated.View
       exiting={FadeOut.duration(150)}
       role="dialog"
-      aria-modal
       style={StyleSheet.absoluteFill}
     >
       <BottomSheet
@@ -119,6 +118,7 @@ function OpenSheet({ sheet }: { sheet: Sheet }) {
                 />
                 <Button
                   label={sheet.confirmLabel}
+                  ignoresSecondTap
                   variant={sheet.isDestructive ? "destructive" : "primary"}
                   onPress={() => chooseAction(sheet.onConfirm)}
                 />

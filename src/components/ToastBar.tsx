@@ -17,12 +17,17 @@ export function ToastBar() {
   const { clock } = usePlatform();
   const { hideToast } = useOverlayActions();
 
+  // A toast belongs to its screen, so an Undo cannot reach a later draft.
   useEffect(() => {
-    if (toast)
-      return clock.setTimeout(
-        hideToast,
-        toast.action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS
-      );
+    if (!toast) return;
+    const cancelTimeout = clock.setTimeout(
+      () => hideToast(toast),
+      toast.action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS
+    );
+    return () => {
+      cancelTimeout();
+      hideToast(toast);
+    };
   }, [clock, hideToast, toast]);
 
   if (!toast) return null;
@@ -35,7 +40,12 @@ export function ToastBar() {
       aria-live="polite"
       style={styles.toast}
     >
-      <AppText variant="smallBody" color="background" style={styles.message}>
+      <AppText
+        variant="smallBody"
+        color="background"
+        numberOfLines={4}
+        style={styles.message}
+      >
         {message}
       </AppText>
       {action && (
@@ -43,7 +53,7 @@ export function ToastBar() {
           label={action.label}
           color="inverseAccent"
           onPress={() => {
-            hideToast();
+            hideToast(toast);
             action.onPress();
           }}
         />

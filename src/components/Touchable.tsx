@@ -1,3 +1,4 @@
+import { useRef } from "react";
 import {
   Pressable,
   type PressableProps,
@@ -10,6 +11,7 @@ import Animated, {
   withSpring,
   withTiming,
 } from "react-native-reanimated";
+import { recordTap } from "./double-tap";
 
 /** A full-width surface scales less, so that its edges move as far as a button's. */
 export const WIDE_PRESSED_SCALE = 0.98;
@@ -22,14 +24,19 @@ export type TouchableProps = Omit<
 > & {
   style?: StyleProp<ViewStyle>;
   pressedScale?: number;
+  /** For an action that must not catch a double tap on whatever was here before it. */
+  ignoresSecondTap?: boolean;
 };
 
 /** A button that scales down and dims while it is pressed. */
 export function Touchable({
   style,
   pressedScale = 0.95,
+  ignoresSecondTap,
+  onPress,
   ...pressableProps
 }: TouchableProps) {
+  const isSecondTapRef = useRef(false);
   const pressProgress = useSharedValue(0);
   const pressStyle = useAnimatedStyle(() => ({
     opacity: 1 - 0.25 * pressProgress.get(),
@@ -39,7 +46,15 @@ export function Touchable({
   return (
     <AnimatedPressable
       role="button"
-      onPressIn={() => pressProgress.set(withTiming(1, { duration: 80 }))}
+      onPressIn={(event) => {
+        isSecondTapRef.current = recordTap(event);
+        pressProgress.set(withTiming(1, { duration: 80 }));
+      }}
+      onPress={(event) => {
+        if (!(ignoresSecondTap && isSecondTapRef.current)) onPress?.(event);
+        // TalkBack activates a control without a touch.
+        isSecondTapRef.current = false;
+      }}
       onPressOut={() => pressProgress.set(withSpring(0, { duration: 250 }))}
       style={[style, pressStyle]}
       {...pressableProps}

@@ -8,6 +8,7 @@ import {
   getMissingRequiredPermissions,
   isPermissionMissing,
 } from "@/engine/permission-statuses";
+import type { ActiveRecording } from "@/engine/recorder";
 import type { Observable } from "@/utils/observable";
 import { useEngine } from "./services";
 
@@ -45,8 +46,6 @@ export const useClips = () =>
   useStore(useEngine().state.clips, ({ items }) => items);
 export const usePendingDialogs = () =>
   useStore(useEngine().state.pendingDialogs, ({ items }) => items);
-export const useActiveRecording = () =>
-  useStore(useEngine().state.activeRecording);
 export const useSoundSources = () => useStore(useEngine().state.soundSources);
 export const useIsRunLogRequested = () =>
   useStore(useEngine().state.isRunLogRequested);
@@ -65,11 +64,14 @@ export function useMissingRequiredPermissions(): PermissionName[] {
   );
 }
 
-/** Returns the recording that a task is making, as opposed to one made in an editor. */
-export const useTaskRecording = () =>
-  useStore(useEngine().state.activeRecording, (recording) =>
-    recording?.timerName === null ? null : recording
+function useRecording(source: ActiveRecording["source"]) {
+  return useStore(useEngine().state.activeRecording, (recording) =>
+    recording?.source === source ? recording : null
   );
+}
+
+export const useTaskRecording = () => useRecording("task");
+export const useEditorRecording = () => useRecording("editor");
 
 /** Reports whether the dialog screen or the recording screen has something to show. */
 export function useHasAlert(): boolean {

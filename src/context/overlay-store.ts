@@ -39,7 +39,8 @@ type OverlayState = {
     closeSheet(sheetId: number): void;
     showToast(toast: Toast): void;
     showError(error: unknown): void;
-    hideToast(): void;
+    /** Does nothing when another toast has replaced `toast`. */
+    hideToast(toast: Toast): void;
   };
 };
 
@@ -63,7 +64,9 @@ const [OverlayProvider, useOverlayState] = createStoreContext<OverlayState>(
         showToast: (toast) => set({ toast }),
         showError: (error) =>
           set({ toast: { message: getUserMessage(error) } }),
-        hideToast: () => set({ toast: null }),
+        hideToast(toast) {
+          if (get().toast === toast) set({ toast: null });
+        },
       },
     };
   }

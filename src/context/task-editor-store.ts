@@ -1,4 +1,4 @@
-import type { Task } from "@/tasks/task";
+import type { Task, TaskParams, TaskType } from "@/tasks/task";
 import { createStoreContext } from "./store-context";
 
 type TaskEditorState = {
@@ -6,9 +6,20 @@ type TaskEditorState = {
   task: Task | null;
   actions: {
     startEdit(task: Task): void;
-    setTask(task: Task): void;
+    /** Merges into the current state. A picker that answers after `task` was left is ignored. */
+    updateParams<Type extends TaskType>(
+      task: Task<Type>,
+      changes: Partial<TaskParams<Type>>
+    ): void;
   };
 };
+
+function mergeParams<Type extends TaskType>(
+  task: Task<Type>,
+  changes: object
+): Task<Type> {
+  return { ...task, params: { ...task.params, ...changes } };
+}
 
 /** Shared by the task editor and the contact and app pickers that it opens. */
 const [TaskEditorProvider, useEditorState] =
@@ -17,7 +28,10 @@ const [TaskEditorProvider, useEditorState] =
     task: null,
     actions: {
       startEdit: (task) => set({ initialTask: task, task }),
-      setTask: (task) => set({ task }),
+      updateParams: ({ id }, changes) =>
+        set(({ task }) => ({
+          task: task?.id === id ? mergeParams(task, changes) : task,
+        })),
     },
   }));
 

@@ -15,7 +15,8 @@ import { runOutcomeSchema, runRecordSchema } from "./run-log-entry";
 
 export const timerNameSchema = v.pipe(
   createTextSchema(MAX_NAME_LENGTH),
-  v.nonEmpty("Give the timer a name.")
+  // At least one character that is neither white space nor zero-width.
+  v.regex(/[^\s\u200b-\u200f\u2060]/, "Give the timer a name.")
 );
 
 const storedTaskSchema = v.intersect([

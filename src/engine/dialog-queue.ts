@@ -3,7 +3,7 @@ import type { Database } from "@/db/database";
 import type { PendingDialog } from "@/db/pending-dialog";
 import type { Platform } from "@/platform/platform";
 import { formatCurrentTimestamp } from "@/schedule/time-zone";
-import type { MessageParams } from "@/tasks/message";
+import { getNotificationContent, type MessageParams } from "@/tasks/message";
 import { ignoreError } from "@/utils/errors";
 import type { ActionContext } from "./actions/action";
 import { updateTaskResult } from "./runs/run-entries";
@@ -17,7 +17,7 @@ export type DialogQueue = {
   acknowledgeDialog(dialog: PendingDialog): Promise<void>;
   removeTimerDialogs(timerId: string): Promise<void>;
   /** Keeps a silent notification up while a dialog is pending and not on screen. */
-  updateReminder(): Promise<void>;
+  updateAlertNotification(): Promise<void>;
 };
 
 export function createDialogQueue(
@@ -26,22 +26,23 @@ export function createDialogQueue(
 ): DialogQueue {
   const { activities, clock } = platform;
 
-  async function postOrCancelReminder(): Promise<void> {
+  async function postOrCancelNotification(): Promise<void> {
     const [dialog] = await pendingDialogs.read();
     if (!dialog || activities.getResumedActivity() !== null) {
       await activities.cancelAlertNotification();
       return;
     }
     await activities.postAlertNotification({
-      title: dialog.title || dialog.timerName,
-      body: dialog.body,
+      ...getNotificationContent(dialog, dialog.timerName),
       isFullScreen: false,
     });
   }
 
-  /** The dialog itself is stored, so a reminder that fails loses nothing. */
-  function updateReminder(): Promise<void> {
-    return rejectOnTimeout(postOrCancelReminder(), clock).catch(ignoreError);
+  /** The dialog itself is stored, so a notification that fails loses nothing. */
+  function updateAlertNotification(): Promise<void> {
+    return rejectOnTimeout(postOrCancelNotification(), clock).catch(
+      ignoreError
+    );
   }
 
   async function removeDialogs(
@@ -50,11 +51,11 @@ export function createDialogQueue(
     await pendingDialogs.update((dialogs) =>
       dialogs.filter((dialog) => !isRemoved(dialog))
     );
-    await updateReminder();
+    await updateAlertNotification();
   }
 
   return {
-    updateReminder,
+    updateAlertNotification,
 
     enqueueDialog: (
       { title, body },

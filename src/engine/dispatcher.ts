@@ -103,6 +103,7 @@ export function createDispatcher({
       await alarms.setRetry();
       await handleDueTimers(context);
       hasPreviousStepFailed = false;
+      pendingWork.track(problemNotifier.dismissStepFailure());
       // A retry alarm that cannot be cancelled only causes one more step.
       pendingWork.track(cancelRetryWhenIdle().catch(ignoreError));
     } catch {

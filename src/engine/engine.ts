@@ -110,7 +110,7 @@ export function createEngine(platform: Platform) {
 
   subscribeToSystemEvents(platform, pendingWork, {
     onAppResume: refreshState,
-    onActivityChange: dialogQueue.updateReminder,
+    onActivityChange: dialogQueue.updateAlertNotification,
     onRunLogTap: () => isRunLogRequested.setState(true),
     onTaskTap: timerCommands.runTimerNow,
     onStopTap: stopAllSounds,

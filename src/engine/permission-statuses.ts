@@ -24,12 +24,14 @@ export async function isPermissionGranted(
 export async function readPermissionStatuses(
   permissions: Permissions
 ): Promise<PermissionStatuses> {
-  const entries = await Promise.all(
-    PERMISSION_NAMES.map(
-      async (name) => [name, await permissions.getStatus(name)] as const
-    )
+  const statuses: PermissionStatuses = {};
+  // One status that cannot be read must not hide the others.
+  await Promise.allSettled(
+    PERMISSION_NAMES.map(async (name) => {
+      statuses[name] = await permissions.getStatus(name);
+    })
   );
-  return Object.fromEntries(entries);
+  return statuses;
 }
 
 export function isPermissionMissing(

@@ -21,6 +21,7 @@ export type ProblemNotifier = {
   /** Does nothing unless `entry` is a failed or missed scheduled run. */
   notifyRunProblem(entry: RunLogEntry): Promise<void>;
   notifyStepFailure(): Promise<void>;
+  dismissStepFailure(): Promise<void>;
   notifyDamage(key: StorageKey): Promise<void>;
 };
 
@@ -70,11 +71,17 @@ export function createProblemNotifier({
       ).catch(() => false);
       if (isShown) return;
       await postProblem(
-        "Your timers couldn’t run",
+        "Your timers may not fire",
         "On the Dot will keep trying. Check that your phone has free storage.",
         { id: STEP_FAILURE_NOTIFICATION_ID }
       );
     },
+
+    dismissStepFailure: () =>
+      rejectOnTimeout(
+        notifier.dismiss(STEP_FAILURE_NOTIFICATION_ID),
+        clock
+      ).catch(ignoreError),
 
     notifyDamage: (key) =>
       postProblem(DAMAGE_TITLE, DAMAGE_MESSAGES[key], { id: `damage-${key}` }),

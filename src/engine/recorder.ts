@@ -19,8 +19,9 @@ const MICROPHONE_ERROR_MESSAGE =
   "The microphone couldn’t be used. Another app may be using it.";
 
 export type ActiveRecording = {
-  /** The timer whose task records. Null when the user records in an editor. */
-  timerName: string | null;
+  /** A task shows the recording screen. An editor shows its own meter. */
+  source: "task" | "editor";
+  timerName: string;
   maxSeconds: number;
   /** Null until the microphone has started. */
   input: { startedAtMs: number; getLevel(): number } | null;
@@ -30,7 +31,7 @@ export type ActiveRecording = {
 
 export type RecordingRequest = Pick<
   ActiveRecording,
-  "timerName" | "maxSeconds"
+  "source" | "timerName" | "maxSeconds"
 > & {
   clipId: string;
   /** Aborting discards the recording. */
@@ -87,12 +88,20 @@ export function createRecorder(
 
   return {
     activeRecording,
-    async recordClip({ clipId, timerName, maxSeconds, signal, prepare }) {
+    async recordClip({
+      clipId,
+      source,
+      timerName,
+      maxSeconds,
+      signal,
+      prepare,
+    }) {
       if (activeRecording.getState())
         throw new UserFacingError("Another recording was in progress.");
 
       const stopController = createChildController(signal);
       const state = {
+        source,
         timerName,
         maxSeconds,
         input: null,

@@ -35,17 +35,18 @@ export async function waitForTimeout(options: WaitOptions): Promise<void> {
 
 /**
  * Settles as the platform `call` does, or rejects after `TASK_TIMEOUT_MS`. A call
- * that holds a queue, the speaker or the microphone needs this bound of its own.
+ * that holds a queue, the audio channel or the microphone needs this bound of its own.
  */
 export async function rejectOnTimeout<Result>(
   call: Promise<Result>,
   clock: Clock
 ): Promise<Result> {
-  const result = await waitWithTimeout(call, {
-    clock,
-    timeoutMs: TASK_TIMEOUT_MS,
-  });
-  if (result === null)
+  // The wrapper tells a null result from the timeout.
+  const settled = await waitWithTimeout(
+    call.then((result) => ({ result })),
+    { clock, timeoutMs: TASK_TIMEOUT_MS }
+  );
+  if (settled === null)
     throw new Error(`call did not settle within ${TASK_TIMEOUT_MS} ms`);
-  return result;
+  return settled.result;
 }

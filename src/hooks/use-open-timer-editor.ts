@@ -19,7 +19,7 @@ export function useOpenTimerEditor() {
   const platform = usePlatform();
   const navigation = useAppNavigation();
   const { startEdit } = useTimerEditorActions();
-  const { showToast, hideToast } = useOverlayActions();
+  const { showToast } = useOverlayActions();
 
   function openEditor(
     id: string,
@@ -31,7 +31,6 @@ export function useOpenTimerEditor() {
       { id, name, tasks },
       schedule ? convertToForm(schedule, defaults) : defaults
     );
-    hideToast();
     navigation.navigate("TimerEditor", { notice });
   }
 

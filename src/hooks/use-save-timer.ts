@@ -34,7 +34,8 @@ export function useSaveTimer(onInvalid: () => void) {
   function formatSavedMessage({ tasks, nextFireAt }: Timer): string {
     if (tasks.length === 0)
       return "Saved as disabled, because it has no task yet.";
-    if (nextFireAt === null) return "Saved. It is still disabled.";
+    if (nextFireAt === null)
+      return "Saved. Switch it on when you want it to fire.";
     if (areAlarmsRefused)
       return "Saved. It will fire once you allow exact alarms.";
     return `Saved. Fires ${formatTimePhrase(Date.parse(nextFireAt), context)}.`;
@@ -54,7 +55,8 @@ export function useSaveTimer(onInvalid: () => void) {
     try {
       const timer = await engine.saveTimer(draft);
       disableGuard();
-      navigation.goBack();
+      // The user may have opened another screen during the write.
+      navigation.popTo("TimerList");
       showToast({ message: formatSavedMessage(timer) });
     } catch (error) {
       setSaveError(getUserMessage(error));

@@ -9,31 +9,29 @@ import type { Task } from "@/tasks/task";
 export function useTaskTest() {
   const engine = useEngine();
   const timerName = useDraftDisplayName();
-  const [activeTest, setActiveTest] = useState<{
-    task: Task;
-    execution: Execution;
-  } | null>(null);
+  const [execution, setExecution] = useState<Execution | null>(null);
   const [outcome, setOutcome] = useState<TaskOutcome | null>(null);
 
-  useEffect(() => activeTest?.execution.stop, [activeTest]);
+  useEffect(() => execution?.stop, [execution]);
 
   async function startTest(task: Task) {
     setOutcome(null);
-    const test = {
+    const newExecution = engine.testTask({
       task,
-      execution: engine.testTask({ task, timerName, onResult: setOutcome }),
-    };
-    setActiveTest(test);
-    await test.execution.completion;
-    setActiveTest((current) => (current === test ? null : current));
+      timerName,
+      onResult: setOutcome,
+    });
+    setExecution(newExecution);
+    await newExecution.completion;
+    setExecution((current) => (current === newExecution ? null : current));
   }
 
   return {
-    /** The task under test, until its sound or vibration has ended too. */
-    activeTask: activeTest?.task ?? null,
+    /** True until the test's sound or vibration has ended too. */
+    isActive: execution !== null,
     outcome,
     startTest,
-    stopTest: () => activeTest?.execution.stop(),
+    stopTest: () => execution?.stop(),
     clearOutcome: () => setOutcome(null),
   };
 }

@@ -19,7 +19,7 @@ import { useOpenTimerEditor } from "./use-open-timer-editor";
 /** Returns a function that opens the sheet with the actions that apply to `timer`. */
 export function useTimerMenu(timer: Timer): () => void {
   const engine = useEngine();
-  const { pickers } = usePlatform();
+  const { clock, pickers } = usePlatform();
   const navigation = useAppNavigation();
   const context = useDisplayContext();
   const { createTimer } = useOpenTimerEditor();
@@ -62,11 +62,23 @@ export function useTimerMenu(timer: Timer): () => void {
     }, showError);
   }
 
+  function skipFireTime(fireTime: number) {
+    // The menu may have stayed open past the time that it names.
+    if (fireTime > clock.getNowMs())
+      reportNextFire(engine.skipNextFire(timer.id));
+    else showToast({ message: "That time has already passed." });
+  }
+
   async function pickPauseDate() {
     const tomorrow = formatIsoDate(
       getLocalMs(context.nowMs, context.timeZone) + DAY_MS
     );
-    const date = await pickers.pickDate(tomorrow, { minimumDate: tomorrow });
+    const pauseDate = timer.pausedUntil?.slice(0, 10) ?? tomorrow;
+    const date = await pickers
+      .pickDate(pauseDate > tomorrow ? pauseDate : tomorrow, {
+        minimumDate: tomorrow,
+      })
+      .catch(showError);
     if (date) reportNextFire(engine.pauseTimer(timer.id, date));
   }
 
@@ -113,7 +125,7 @@ export function useTimerMenu(timer: Timer): () => void {
       icon: "forward-step",
       label: "Skip next",
       description: capitalizeText(formatTimePhrase(fireTime, context)),
-      onPress: () => reportNextFire(engine.skipNextFire(timer.id)),
+      onPress: () => skipFireTime(fireTime),
     };
     // A Once timer has a single day, so there is no later date to pause until.
     return timer.mode === "once" ? [skipItem] : [skipItem, pauseItem];
@@ -123,7 +135,10 @@ export function useTimerMenu(timer: Timer): () => void {
     const runItem = {
       icon: "play",
       label: "Run now",
-      description: "Leaves the schedule as it is",
+      description:
+        timer.mode === "countdown" ?
+          "Without counting down. The switch starts it"
+        : "Leaves the schedule as it is",
       onPress: confirmRun,
     };
     showMenu({

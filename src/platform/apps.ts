@@ -8,6 +8,6 @@ export type Apps = {
   isInstalled(packageName: string): Promise<boolean>;
   /** Android blocks a background start without an error. */
   openApp(packageName: string): Promise<void>;
-  /** Has no effect from API 34. */
+  /** Only below API 34, where the app holds the permission for it. */
   killBackgroundProcesses(packageName: string): Promise<void>;
 };

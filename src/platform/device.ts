@@ -4,7 +4,7 @@ export type RingerMode = "silent" | "vibrate" | "normal";
 export type VolumeStream = "media" | "ring";
 export type Volume = { index: number; maxIndex: number };
 
-/** Hardware and system settings. Each method makes one request and decides nothing. */
+/** Hardware and system settings. The methods report facts; the actions choose the result. */
 export type Device = {
   apiLevel: number;
   isBatterySaverOn(): Promise<boolean>;

@@ -44,6 +44,8 @@ export type Notifier = {
   /** Posts a shortcut whose target is the Wi-Fi panel. Rejects as `post` does. */
   openWifiPanel(title: string, body: string): Promise<void>;
   isShown(id: string): Promise<boolean>;
+  /** Does nothing when no notification has `id`. */
+  dismiss(id: string): Promise<void>;
   /** Reports each tap once, including the tap that started the process. */
   onTap(listener: (target: NotificationTarget) => void): Unsubscribe;
 };

@@ -55,13 +55,13 @@ export function getTimeParts(
   };
 }
 
-/** Returns "20:05" or "8:05 PM". */
+/** Returns "20:05" or "8:05 PM", with a no-break space. */
 export function formatLocalTime(
   localMs: number,
   uses24HourClock: boolean
 ): string {
   const { digits, period } = getTimeParts(localMs, uses24HourClock);
-  return period ? `${digits} ${period}` : digits;
+  return period ? `${digits}\u00a0${period}` : digits;
 }
 
 export function formatTime(epochMs: number, context: DisplayContext): string {

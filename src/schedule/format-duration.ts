@@ -8,6 +8,14 @@ export function splitDuration(totalSeconds: number): DurationParts {
   };
 }
 
+export function getTotalSeconds({
+  hours,
+  minutes,
+  seconds,
+}: DurationParts): number {
+  return hours * 3600 + minutes * 60 + seconds;
+}
+
 /** Returns "30 s", "4 min" or "1 h 30 min". */
 export function formatDuration(totalSeconds: number): string {
   const { hours, minutes, seconds } = splitDuration(totalSeconds);

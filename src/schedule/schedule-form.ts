@@ -1,5 +1,10 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "@/constants/time";
 import { formatIsoDate, formatIsoTime, WEEKDAYS } from "./calendar";
+import {
+  type DurationParts,
+  getTotalSeconds,
+  splitDuration,
+} from "./format-duration";
 import type { Schedule, ScheduleMode, YearlySchedule } from "./schedule";
 import { getLocalMs, type TimeContext } from "./time-zone";
 
@@ -17,7 +22,8 @@ export type ScheduleForm = {
   monthWeeks: number[];
   monthWeekdays: number[];
   countdownStart: "now" | "later";
-  countdownSeconds: number;
+  /** As typed, so 90 minutes stays 90 minutes. */
+  countdownDuration: DurationParts;
   inDayRepeat: boolean;
   repeatIntervalMin: number;
   repeatEnd: "time" | "count";
@@ -47,7 +53,7 @@ export function createDefaultScheduleForm({
     monthWeeks: [],
     monthWeekdays: [],
     countdownStart: "now",
-    countdownSeconds: 300,
+    countdownDuration: { hours: 0, minutes: 5, seconds: 0 },
     inDayRepeat: false,
     repeatIntervalMin: 60,
     repeatEnd: "time",
@@ -97,7 +103,10 @@ function getModeFormFields(schedule: Schedule): Partial<ScheduleForm> {
           };
     }
     case "countdown": {
-      const fields = { mode, countdownSeconds: schedule.countdownSeconds };
+      const fields = {
+        mode,
+        countdownDuration: splitDuration(schedule.countdownSeconds),
+      };
       return schedule.date === null ?
           fields
         : { ...fields, countdownStart: "later", date: schedule.date, time };
@@ -161,7 +170,7 @@ export function convertToSchedule(form: ScheduleForm): Schedule {
       return {
         mode,
         ...start,
-        countdownSeconds: form.countdownSeconds,
+        countdownSeconds: getTotalSeconds(form.countdownDuration),
         inDayRepeat: false,
       };
     }

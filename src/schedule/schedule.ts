@@ -4,10 +4,10 @@ import { createIntegerSchema } from "@/utils/validation";
 /** In `monthDays`, the last day of the month; in `monthWeeks`, the last occurrence. */
 export const LAST_IN_MONTH = -1;
 
-export const EVERY_N_DAYS_RANGE = { min: 1, max: 365 };
-export const REPEAT_INTERVAL_RANGE = { min: 1, max: 1439 };
-export const REPEAT_COUNT_RANGE = { min: 1, max: 1440 };
-export const COUNTDOWN_SECONDS_RANGE = { min: 5, max: 100 * 3600 - 1 };
+const EVERY_N_DAYS_RANGE = { min: 1, max: 365 };
+const REPEAT_INTERVAL_RANGE = { min: 1, max: 1439 };
+const REPEAT_COUNT_RANGE = { min: 1, max: 1440 };
+const COUNTDOWN_SECONDS_RANGE = { min: 5, max: 100 * 3600 - 1 };
 
 const COUNTDOWN_MESSAGE = "Enter a duration from 5 seconds to 99:59:59.";
 

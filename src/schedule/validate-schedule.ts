@@ -36,7 +36,7 @@ function validateRepeatEnd(schedule: Schedule): ScheduleErrors {
   const maxCount = Math.ceil((DAY_MS - firstMs) / intervalMs);
   return lastMs >= DAY_MS ?
       {
-        repeatCount: `That runs past midnight. The most that fit is ${maxCount}.`,
+        repeatCount: `That runs past midnight. The most that fit is ${maxCount}. Start earlier to fit more.`,
       }
     : {};
 }

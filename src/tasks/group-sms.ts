@@ -37,10 +37,15 @@ export function mergeRecipients(recipients: Recipient[]): Recipient[] {
   return [...recipientsByNumber.values()];
 }
 
-/** Splits typed or pasted `text` at commas, semicolons and line breaks. Validates nothing. */
+// A one-line field turns pasted line breaks into spaces. So a space also separates
+// numbers when a "+" follows a digit, or when it has 7 unbroken digits on each side.
+const NUMBER_BOUNDARY_PATTERN =
+  /[,;\n]|(?<=\d)\s+(?=\+)|(?<=\d{7})\s+(?=\d{7})/;
+
+/** Splits typed or pasted `text` into numbers. Validates nothing. */
 export function parseTypedRecipients(text: string): Recipient[] {
   return text
-    .split(/[,;\n]/)
+    .split(NUMBER_BOUNDARY_PATTERN)
     .filter((number) => number.trim() !== "")
     .map((number) => ({ name: "", number }));
 }

@@ -26,3 +26,11 @@ export function createMessageSchema(maxBodyLength: number) {
 export function formatMessageSummary({ title, body }: MessageParams): string {
   return collapseWhitespace(title || body);
 }
+
+/** A notification needs a title, so the timer's name stands in for an empty one. */
+export function getNotificationContent(
+  { title, body }: MessageParams,
+  timerName: string
+): MessageParams {
+  return { title: title || timerName, body };
+}

@@ -4,7 +4,7 @@ import { createIntegerSchema } from "@/utils/validation";
 import type { TaskDefinition } from "./task-definition";
 
 export const VOLUME_RANGE = { min: 0, max: 100 };
-export const PLAY_SECONDS_RANGE = { min: 1, max: 600 };
+const PLAY_SECONDS_RANGE = { min: 1, max: 600 };
 
 const paramsSchema = v.object({
   uri: v.pipe(v.string(), v.nonEmpty("Choose a ringtone.")),

@@ -39,7 +39,7 @@ export type Task<Type extends TaskType = TaskType> = {
 }[Type];
 
 // The mapped type lets the compiler correlate a task's `type` with its `params`.
-export const TASK_DEFINITIONS: {
+const TASK_DEFINITIONS: {
   [Type in TaskType]: TaskDefinition<TaskParams<Type>>;
 } = definitions;
 

@@ -2,9 +2,9 @@ import * as v from "valibot";
 import { createIntegerSchema } from "@/utils/validation";
 import type { TaskDefinition } from "./task-definition";
 
-export const VIBRATE_COUNT_RANGE = { min: 1, max: 50 };
-export const VIBRATE_DURATION_RANGE = { min: 50, max: 5000 };
-export const VIBRATE_INTERVAL_RANGE = { min: 0, max: 10_000 };
+const VIBRATE_COUNT_RANGE = { min: 1, max: 50 };
+const VIBRATE_DURATION_RANGE = { min: 50, max: 5000 };
+const VIBRATE_INTERVAL_RANGE = { min: 0, max: 10_000 };
 
 const paramsSchema = v.object({
   count: createIntegerSchema(VIBRATE_COUNT_RANGE),

@@ -10,7 +10,7 @@ const LETTER_REPLACEMENTS: Record<string, string> = {
 };
 
 /** Lowercases `text`, and removes its accents and punctuation. */
-export function normalizeSearchText(text: string): string {
+function normalizeSearchText(text: string): string {
   return text
     .normalize("NFKD")
     .toLowerCase()

@@ -34,3 +34,8 @@ export function capitalizeText(text: string): string {
 export function getJsonByteLength(value: unknown): number {
   return new TextEncoder().encode(JSON.stringify(value)).length;
 }
+
+/** Counts code points, so that an emoji is one character and not two. */
+export function countCharacters(text: string): number {
+  return Array.from(text).length;
+}

@@ -1,4 +1,5 @@
 import * as v from "valibot";
+import { countCharacters } from "./text";
 
 /** The first error message of each invalid field. Empty when the input is valid. */
 export type FieldErrors<Field extends PropertyKey = string> = Partial<
@@ -24,7 +25,10 @@ export function createTextSchema(maxLength: number) {
   return v.pipe(
     v.string(),
     v.trim(),
-    v.maxLength(maxLength, `Shorten this to ${maxLength} characters.`)
+    v.check(
+      (text) => text.length <= maxLength || countCharacters(text) <= maxLength,
+      `Shorten this to ${maxLength} characters.`
+    )
   );
 }
 

@@ -148,12 +148,13 @@ test("10. after a reboot, a weekly timer keeps its next fire time and fires on t
     tasks: [buildTask("dialog")],
   });
   phone.reboot();
-  await renderApp(phone);
-
+  await phone.settle();
   expect(phone.readTimer().nextFireAt).toBe(nextFireAt);
-  expect(getTimerRow()).toHaveTextContent(/08:00Mon 11 Jan/);
-  await advanceTo(phone, "2027-01-11T08:00");
+
+  await phone.advanceTo("2027-01-11T09:00");
+  await renderApp(phone);
   expect(screen.getByText("Time for your tablets")).toBeOnTheScreen();
+  expect(phone.readRunLog()).toMatchObject([{ startedAt: nextFireAt }]);
 });
 
 test("11. a deleted timer leaves the list and does not fire", async () => {
@@ -161,6 +162,7 @@ test("11. a deleted timer leaves the list and does not fire", async () => {
   await renderApp(phone);
   await runAndSettle(() => fireEvent(getTimerRow(), "longPress"));
   await press("Delete", "Delete");
+  expect(phone.alarms.timesByTimerId.size).toBe(0);
   await advanceTo(phone, "2027-01-08T08:05");
 
   expect(screen.getByText("No timers yet")).toBeOnTheScreen();

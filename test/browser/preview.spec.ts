@@ -96,7 +96,10 @@ test("a swipe reveals a task's Delete", async ({ page, app }) => {
   await expect(app.getText("No tasks yet")).toBeVisible();
 });
 
-test("dragging a task by its handle reorders the list", async ({ page, app }) => {
+test("dragging a task by its handle reorders the list", async ({
+  page,
+  app,
+}) => {
   await app.tap("Daily reminder", "Add task", "Wi-Fi", "Done");
   const handle = page.getByTestId("drag-handle").first();
   await handle.hover();
@@ -104,7 +107,22 @@ test("dragging a task by its handle reorders the list", async ({ page, app }) =>
   await page.mouse.down();
   await page.mouse.move(x + width / 2, y + height * 1.7, { steps: 20 });
   await page.mouse.up();
-  await expect(page.getByText(/^(Show a dialog|Switch Wi-Fi)$/)).toHaveText(["Switch Wi-Fi", "Show a dialog"]);
+  await expect(page.getByText(/^(Show a dialog|Switch Wi-Fi)$/)).toHaveText([
+    "Switch Wi-Fi",
+    "Show a dialog",
+  ]);
+});
+
+test("a double tap on OK answers only one of two dialogs", async ({
+  page,
+  app,
+}) => {
+  await app.tap("Daily reminder", "Add task", "Dialog");
+  await app.fill("Title", "Second");
+  await app.tap("Done", "Save", "More actions", "Run now");
+  await expect(app.getText("1 of 2")).toBeVisible();
+  await page.getByRole("button", { name: "OK" }).dblclick({ delay: 20 });
+  await expect(page.getByRole("alertdialog")).toContainText("Second");
 });
 
 test("a countdown runs its task at zero", async ({ page, app }) => {

@@ -16,6 +16,7 @@ export type PostedNotification = NotificationOptions & {
 
 export function createFakeNotifier(permissions: FakePermissions) {
   const notifications: PostedNotification[] = [];
+  const shownIds = new Set<string | undefined>();
   const posts = createEmitter<PostedNotification>();
   const taps = createEmitter<NotificationTarget>();
 
@@ -25,14 +26,17 @@ export function createFakeNotifier(permissions: FakePermissions) {
         throw new NotificationPermissionError();
       const notification = { title, body, channel, ...options };
       notifications.push(notification);
+      shownIds.add(options?.id);
       posts.emit(notification);
     },
     openWifiPanel: (title, body) =>
       notifier.post(title, body, "shortcuts", {
         target: { type: "wifiPanel" },
       }),
-    isShown: async (id) =>
-      notifications.some((notification) => notification.id === id),
+    isShown: async (id) => shownIds.has(id),
+    async dismiss(id) {
+      shownIds.delete(id);
+    },
     onTap: taps.subscribe,
   };
   return {

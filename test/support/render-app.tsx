@@ -1,7 +1,15 @@
-import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import {
+  act,
+  cleanup,
+  fireEvent,
+  render,
+  screen,
+} from "@testing-library/react-native";
 import { DeviceEventEmitter } from "react-native";
 import { App } from "@/app/App";
 import { flushPromises } from "../fakes/fake-clock";
+
+afterEach(cleanup);
 
 /** Runs `action`, and then lets the engine and React finish what it started. */
 export function runAndSettle(action = () => {}) {

@@ -1,3 +1,6 @@
+// The default clean-up yields first, which lets a list's timer update it outside `act`.
+import "@testing-library/react-native/dont-cleanup-after-each";
+
 jest.mock(
   "react-native-safe-area-context",
   () => jest.requireActual("react-native-safe-area-context/jest/mock").default

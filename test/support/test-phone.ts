@@ -53,6 +53,19 @@ export function createTestPhone({
       await flushPromises();
       return timer;
     },
+    /** Kills the process, and stores `timerCount` copies of the first timer. */
+    storeTimerCopies(timerCount: number) {
+      const [timer] = readItems("timers");
+      const items = Array.from({ length: timerCount }, (_, index) => ({
+        ...timer,
+        id: `timer-${index + 1}`,
+      }));
+      phone.killProcess();
+      phone.store.values.set(
+        "timers",
+        JSON.stringify({ formatVersion: 1, items })
+      );
+    },
     readTimers: () => readItems("timers"),
     readTimer: () => readItems("timers")[0],
     readRunLog: () => readItems("runLog"),

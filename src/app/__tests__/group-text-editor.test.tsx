@@ -102,6 +102,28 @@ describe("the contact list", () => {
     expect(screen.getAllByRole("checkbox")).toHaveLength(expectedCount);
   });
 
+  test("deselects a contact on a second tap", async () => {
+    await openContacts();
+    await press("Ana", "Ana");
+    expect(screen.queryAllByRole("checkbox", { checked: true })).toEqual([]);
+  });
+
+  test("refuses a contact whose number is invalid", async () => {
+    phone.contacts.addressBook[0].numbers[0].number = "*100#";
+    await openContacts();
+    await press("Ana");
+    expect(screen.getByText(/is not a phone number/)).toBeOnTheScreen();
+  });
+
+  test("refuses a 51st recipient", async () => {
+    await openEditor();
+    await addNumbers(
+      Array.from({ length: 50 }, (_, index) => 1000 + index).join(",")
+    );
+    await press("Choose from contacts", "Ana");
+    expect(screen.getByText(/50 people at most/)).toBeOnTheScreen();
+  });
+
   test("loads once the permission is granted in place", async () => {
     phone.setPermission("contacts", "denied");
     await openContacts();
@@ -126,13 +148,21 @@ describe("the contact list", () => {
   });
 });
 
-test("the editor counts SMS parts and warns above 30", async () => {
-  await openEditor("я".repeat(1000));
-  await addNumbers("2025550101", "2025550102");
-  expect(screen.getByText("15 SMS parts each, 30 in all")).toBeOnTheScreen();
-  expect(screen.queryByText(/^Above 30/)).toBeNull();
-  await addNumbers("2025550103");
-  expect(screen.getByText(/^Above 30/)).toBeOnTheScreen();
+describe("with 15 parts for each of two recipients", () => {
+  beforeEach(async () => {
+    await openEditor("я".repeat(1000));
+    await addNumbers("2025550101", "2025550102");
+  });
+
+  test("the editor shows the part counts", () => {
+    expect(screen.getByText("15 SMS parts each, 30 in all")).toBeOnTheScreen();
+  });
+
+  test("a third recipient brings the warning", async () => {
+    expect(screen.queryByText(/^Above 30/)).toBeNull();
+    await addNumbers("2025550103");
+    expect(screen.getByText(/^Above 30/)).toBeOnTheScreen();
+  });
 });
 
 test("Test asks before it sends", async () => {

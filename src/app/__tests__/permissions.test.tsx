@@ -77,3 +77,12 @@ test.each([
     );
   }
 );
+
+test("a status that cannot be read does not hide the others", async () => {
+  phone.permissions.getStatus = async (name) => {
+    if (name === "contacts") throw new Error("status is unavailable");
+    return "denied";
+  };
+  await openPermissions();
+  expect(screen.getAllByText("Grant")).toHaveLength(10);
+});

@@ -1,9 +1,12 @@
 import { screen } from "@testing-library/react-native";
+import { buildTask } from "@test/support/builders";
 import {
   advanceBy,
   advanceTo,
   openNewTask,
+  openTimer,
   press,
+  runAndSettle,
 } from "@test/support/render-app";
 import { createTestPhone } from "@test/support/test-phone";
 
@@ -36,7 +39,7 @@ test("Stop saves a clip and selects it", async () => {
 test("leaving the editor closes the microphone and keeps the clip", async () => {
   await press("Record");
   await advanceBy(phone, 2000);
-  await press("Back");
+  await press("Back", "Discard");
   expect(phone.audioRecorder.isRecording).toBe(false);
   expect(phone.readClips()).toHaveLength(1);
 });
@@ -91,4 +94,32 @@ test("a play task can choose the clip that a record task has yet to make", async
   expect(phone.audioPlayer.playbacks).toMatchObject([
     { uri: phone.readClips()[0].fileUri },
   ]);
+});
+
+test("Done during a second recording keeps that recording", async () => {
+  await recordClip();
+  await press("Record");
+  await advanceBy(phone, 7000);
+  await press("Done", "Save");
+  expect(phone.readClips()[0]).toMatchObject({
+    id: phone.readTimer().tasks[0].params.clipId,
+    durationSec: 7,
+  });
+});
+
+test("a dialog that covers the editor closes the microphone", async () => {
+  await runAndSettle(() => phone.saveTimer({ tasks: [buildTask("dialog")] }));
+  await advanceTo(phone, "2027-01-08T07:59");
+  await press("Record");
+  await advanceTo(phone, "2027-01-08T08:00");
+  await runAndSettle();
+  expect(phone.audioRecorder.isRecording).toBe(false);
+});
+
+test("a record task keeps its values after a switch to Play and back", async () => {
+  await press("Record a clip", "Done", "Save");
+  const { params } = phone.readTimer().tasks[0];
+  await openTimer();
+  await press("Record a clip", "Play a clip", "Record a clip", "Done", "Save");
+  expect(phone.readTimer().tasks[0].params).toEqual(params);
 });

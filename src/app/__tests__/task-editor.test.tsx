@@ -212,3 +212,39 @@ describe("pickers", () => {
     expect(screen.getByText("Radio")).toBeOnTheScreen();
   });
 });
+
+test("a choice made while the gallery is open is kept", async () => {
+  let finishPick;
+  phone.files.cachedUris.add("file:///cache/slow.jpg");
+  phone.pickers.pickImage = () =>
+    new Promise((resolve) => (finishPick = resolve));
+  await openNewTask(phone, "Wallpaper");
+  await press("Choose an image", "Lock");
+  await runAndSettle(() => finishPick("file:///cache/slow.jpg"));
+  await press("Done", "Save");
+  expect(phone.readTimer().tasks[0].params.target).toBe("lock");
+});
+
+test("the brightness level survives a switch to Automatic and back", async () => {
+  await openNewTask(phone, "Brightness");
+  fireEvent(screen.getByLabelText("Level"), "valueChange", 15);
+  await press("Automatic", "Set level", "Done");
+  expect(screen.getByText("15%")).toBeOnTheScreen();
+});
+
+test("a ringtone takes its volume and length from its fields", async () => {
+  await openNewTask(phone, "Ringtone");
+  fireEvent(screen.getByLabelText("Volume"), "valueChange", 25);
+  await typeText("Play for (sec)", "90");
+  await press("Choose a ringtone", "Done");
+  expect(screen.getByText("Daybreak at 25% for 1 min 30 s")).toBeOnTheScreen();
+});
+
+test.each(["Dialog", "Notification"])(
+  "the %s preview follows the title",
+  async (taskName) => {
+    await openNewTask(phone, taskName);
+    await typeText("Title", "Hello");
+    expect(screen.getByText("Hello")).toBeOnTheScreen();
+  }
+);

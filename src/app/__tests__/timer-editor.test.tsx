@@ -56,7 +56,7 @@ describe("fields", () => {
     expect(screen.getAllByRole("checkbox")[0]).toHaveAccessibleName("Sunday");
   });
 
-  test("12:00 AM stores 00:00", async () => {
+  test("a stored 00:00 reads 12:00 AM on a 12-hour phone", async () => {
     phone.calendarSettings.uses24HourClock = false;
     await openNewTimer(phone);
     await pickValue(phone, "Time", "00:00");
@@ -71,6 +71,36 @@ describe("fields", () => {
     await typeText("Every (days)", " 14 ");
     await press("Countdown", "Every N days", "Save");
     expect(phone.readTimer().everyNDays).toBe(14);
+  });
+
+  test.each([
+    [["Once"], "Date", "date"],
+    [["Every N days"], "Start date", "startDate"],
+    [["Countdown", "Date and time"], "Start date", "date"],
+  ])("%p stores the picked date", async (choices, label, field) => {
+    await openNewTimer(phone);
+    await press(...choices);
+    await pickValue(phone, label, "2027-02-01");
+    await press("Save");
+    expect(phone.readTimer()[field]).toBe("2027-02-01");
+  });
+
+  test("a repeat by count is stored without an end time", async () => {
+    await openNewTimer(phone);
+    await press("Repeat during the day", "4 h", "Count", "Save");
+    expect(phone.readTimer()).toMatchObject({
+      repeatIntervalMin: 240,
+      repeatCount: 3,
+      repeatEndTime: null,
+    });
+  });
+
+  test("a count that passes midnight is flagged before Save", async () => {
+    await openNewTimer(phone);
+    await press("Repeat during the day", "8 h", "Count");
+    expect(screen.getByRole("alert")).toHaveTextContent(
+      /The most that fit is 2/
+    );
   });
 
   test("the months that the 31st skips are named", async () => {
@@ -110,6 +140,16 @@ describe("saving", () => {
     expect(
       screen.getByText("Saved as disabled, because it has no task yet.")
     ).toBeOnTheScreen();
+  });
+
+  test("a screen opened during the write is closed with the editor", async () => {
+    let finishWrite;
+    jest
+      .spyOn(phone.store, "set")
+      .mockReturnValueOnce(new Promise((resolve) => (finishWrite = resolve)));
+    await press("Save", "Add task");
+    await runAndSettle(finishWrite);
+    expect(screen.getByText("Timers")).toBeOnTheScreen();
   });
 
   test("a write error keeps the editor open with its edits", async () => {
@@ -164,13 +204,22 @@ describe("the task list", () => {
     expect(await saveAndReadTaskTypes()).toEqual(["wifi", "vibrate", "dialog"]);
   });
 
-  test("is reordered by Move up", async () => {
-    await openTaskMenu(2);
-    await press("Move up");
+  test.each([
+    ["Move up", 2],
+    ["Move down", 1],
+  ])("is reordered by %s", async (label, index) => {
+    await openTaskMenu(index);
+    await press(label);
     expect(await saveAndReadTaskTypes()).toEqual(["dialog", "vibrate", "wifi"]);
   });
 
-  test("loses a task through the Delete that a swipe reveals", async () => {
+  test("withdraws Undo when another screen opens", async () => {
+    await openTaskMenu(1);
+    await press("Delete", "Add task");
+    expect(screen.queryByText("Undo")).toBeNull();
+  });
+
+  test("removes a task through the Delete that a swipe reveals", async () => {
     fireEvent(
       screen.UNSAFE_getAllByType(Swipeable)[1],
       "swipeableOpenStartDrag"
@@ -179,7 +228,7 @@ describe("the task list", () => {
     expect(await saveAndReadTaskTypes()).toEqual(["dialog", "vibrate"]);
   });
 
-  test("gets a deleted task back at its index through Undo", async () => {
+  test("restores a deleted task at its index through Undo", async () => {
     await openTaskMenu(1);
     await press("Delete", "Undo");
     expect(await saveAndReadTaskTypes()).toEqual(["dialog", "wifi", "vibrate"]);

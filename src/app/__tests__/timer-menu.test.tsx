@@ -5,6 +5,7 @@ import {
   buildTask,
 } from "@test/support/builders";
 import {
+  advanceTo,
   getPreviewTimes,
   getTimerRow,
   openTimer,
@@ -120,4 +121,11 @@ test("cancelling Delete keeps the timer", async () => {
   await openMenu();
   await press("Delete", "Cancel");
   expect(getTimerRow()).toBeOnTheScreen();
+});
+
+test("Skip next in a menu that stayed open past its time skips nothing", async () => {
+  await openMenu();
+  await advanceTo(phone, "2027-01-08T08:00");
+  await press("Skip next");
+  expect(phone.readTimer().nextFireAt).toBe("2027-01-09T08:00:00+01:00");
 });

@@ -27,11 +27,7 @@ export function AlertFrame({
   useEffect(() => Keyboard.dismiss(), []);
 
   return (
-    <View
-      role="alertdialog"
-      aria-modal
-      style={[StyleSheet.absoluteFill, styles.frame]}
-    >
+    <View role="alertdialog" style={[StyleSheet.absoluteFill, styles.frame]}>
       <Glow color={glowColor} />
       <SafeAreaView style={styles.safeArea}>
         <ScrollView

@@ -7,6 +7,7 @@ import Animated, {
 } from "react-native-reanimated";
 import { RADIUS, SPACING } from "@/constants/theme";
 import { SECOND_MS } from "@/constants/time";
+import { useIsCompactLayout } from "@/hooks/use-is-compact-layout";
 import { createStylesHook } from "@/hooks/use-theme";
 import { AppText } from "../AppText";
 import { Icon } from "../Icon";
@@ -34,6 +35,7 @@ export function RunningBar({
   children,
 }: RunningBarProps) {
   const styles = useStyles();
+  const isCompact = useIsCompactLayout();
   const fillStyle = useAnimatedStyle(() => ({
     transform: [
       {
@@ -56,13 +58,20 @@ export function RunningBar({
         onPress={onPress}
       >
         <Icon name={icon} size={18} color="text" />
-        <AppText variant="label" numberOfLines={1} style={styles.title}>
-          {title}
-        </AppText>
-        {children}
+        <View style={[styles.text, !isCompact && styles.wideText]}>
+          <AppText
+            variant="label"
+            numberOfLines={1}
+            style={!isCompact && styles.title}
+          >
+            {title}
+          </AppText>
+          {children}
+        </View>
       </Touchable>
       <TextButton
         color="text"
+        ignoresSecondTap
         accessibilityHint={title}
         style={styles.action}
         {...action}
@@ -87,6 +96,8 @@ const useStyles = createStylesHook((colors) => ({
     gap: SPACING.md,
     paddingLeft: SPACING.lg,
   },
+  text: { flex: 1 },
+  wideText: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
   title: { flex: 1 },
   action: { paddingHorizontal: SPACING.lg },
 }));

@@ -1,6 +1,5 @@
 import { FlatList, StyleSheet } from "react-native";
 import { SPACING } from "@/constants/theme";
-import { useOverlayActions } from "@/context/overlay-store";
 import { useEngine } from "@/context/services";
 import type { Timer } from "@/db/timer";
 import type { RunContext } from "@/engine/runs/run-tasks";
@@ -9,6 +8,7 @@ import {
   getCountdownInterval,
 } from "@/engine/timers/countdown";
 import { useAppNavigation } from "@/hooks/use-app-navigation";
+import { useCancelCountdown } from "@/hooks/use-cancel-countdown";
 import { useCountdown } from "@/hooks/use-countdown";
 import { formatDigitalDuration } from "@/schedule/format-duration";
 import { Figure } from "../Figure";
@@ -20,16 +20,22 @@ type RunningBarsProps = {
 };
 
 export function RunningBars({ countdowns, soundSource }: RunningBarsProps) {
+  const bars = countdowns
+    .flatMap((timer) => {
+      const interval = getCountdownInterval(timer);
+      return interval ? { key: timer.id, timer, interval } : [];
+    })
+    .sort((a, b) => a.interval.endMs - b.interval.endMs);
+
   return (
     <FlatList
-      data={countdowns}
+      data={bars}
       style={styles.list}
       contentContainerStyle={styles.content}
       ListHeaderComponent={soundSource && <SoundBar source={soundSource} />}
-      renderItem={({ item: timer }) => {
-        const interval = getCountdownInterval(timer);
-        return interval && <CountdownBar timer={timer} interval={interval} />;
-      }}
+      renderItem={({ item }) => (
+        <CountdownBar timer={item.timer} interval={item.interval} />
+      )}
     />
   );
 }
@@ -41,9 +47,8 @@ function CountdownBar({
   timer: Timer;
   interval: CountdownInterval;
 }) {
-  const engine = useEngine();
   const navigation = useAppNavigation();
-  const { showError } = useOverlayActions();
+  const cancelCountdown = useCancelCountdown();
   const { remainingSeconds, remainingFraction } = useCountdown(interval);
 
   return (
@@ -53,7 +58,7 @@ function CountdownBar({
       progress={1 - remainingFraction}
       action={{
         label: "Cancel",
-        onPress: () => engine.setTimerEnabled(timer.id, false).catch(showError),
+        onPress: () => cancelCountdown(timer),
       }}
       onPress={() => navigation.navigate("Countdown", { timerId: timer.id })}
     >

@@ -9,7 +9,7 @@ type NumberFieldProps = Pick<FieldProps, "hint" | "error"> & {
   label: string;
   unit?: string;
   isLarge?: boolean;
-  initialValue: number;
+  value: number;
   /** The value of an empty field. NaN by default, as for any text that is not a whole number. */
   emptyValue?: number;
   onChange(value: number): void;
@@ -20,17 +20,21 @@ export function NumberField({
   label,
   unit,
   isLarge,
-  initialValue,
+  value,
   emptyValue = NaN,
   hint,
   error,
   onChange,
 }: NumberFieldProps) {
-  const [text, setText] = useState(formatNumber(initialValue));
+  const [typedText, setTypedText] = useState(formatNumber(value));
+  const parseText = (input: string) =>
+    input.trim() === "" ? emptyValue : parseWholeNumber(input);
+  const text =
+    Object.is(parseText(typedText), value) ? typedText : formatNumber(value);
 
   function handleChangeText(newText: string) {
-    setText(newText);
-    onChange(newText.trim() === "" ? emptyValue : parseWholeNumber(newText));
+    setTypedText(newText);
+    onChange(parseText(newText));
   }
 
   return (

@@ -6,7 +6,7 @@ import { Icon } from "../Icon";
 import { Touchable, WIDE_PRESSED_SCALE } from "../Touchable";
 import { Field, type FieldProps } from "./Field";
 
-type PickerFieldProps = Pick<FieldProps, "hint" | "error"> & {
+type PickerFieldProps = Pick<FieldProps, "error"> & {
   label: string;
   value: string;
   icon: string;
@@ -18,14 +18,13 @@ export function PickerField({
   label,
   value,
   icon,
-  hint,
   error,
   onPress,
 }: PickerFieldProps) {
   const backgroundColor = useCellColor();
 
   return (
-    <Field label={label} hint={hint} error={error}>
+    <Field label={label} error={error}>
       <Touchable
         aria-label={`${label}, ${value}`}
         pressedScale={WIDE_PRESSED_SCALE}

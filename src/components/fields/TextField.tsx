@@ -1,3 +1,4 @@
+import { countCharacters } from "@/utils/text";
 import { AppText } from "../AppText";
 import { Field, type FieldProps } from "./Field";
 import { InputCell, type InputCellProps } from "./InputCell";
@@ -17,7 +18,7 @@ export function TextField({
   maxLength,
   ...inputProps
 }: TextFieldProps) {
-  const { length } = inputProps.value;
+  const length = countCharacters(inputProps.value);
 
   return (
     <Field

@@ -12,6 +12,7 @@ import {
   getTimersNeedingPermission,
   isPermissionMissing,
 } from "@/engine/permission-statuses";
+import { useIsCompactLayout } from "@/hooks/use-is-compact-layout";
 import { useRequestPermission } from "@/hooks/use-request-permission";
 import { formatList } from "@/utils/text";
 import { AppText } from "../AppText";
@@ -25,13 +26,16 @@ const MAX_TIMER_NAME_COUNT = 3;
 
 type PermissionRowProps = {
   name: PermissionName;
-  /** Missing, and needed now. */
-  isUrgent: boolean;
+  isMissingAndRequired: boolean;
   /** Replaces the list of timers, for a permission that concerns them all. */
   usage?: string;
 };
 
-export function PermissionRow({ name, isUrgent, usage }: PermissionRowProps) {
+export function PermissionRow({
+  name,
+  isMissingAndRequired,
+  usage,
+}: PermissionRowProps) {
   const status = usePermissionStatuses()[name];
   const requestPermission = useRequestPermission();
   const timerNames = useTimerSelection((timers) =>
@@ -39,32 +43,43 @@ export function PermissionRow({ name, isUrgent, usage }: PermissionRowProps) {
   );
   const { icon, purpose } = PERMISSION_TEXTS[name];
   const buttonLabel = getRequestLabel(status);
+  const isCompact = useIsCompactLayout();
+
+  const control =
+    isPermissionMissing(status) ?
+      <Button
+        label={buttonLabel}
+        aria-label={`${buttonLabel}: ${PERMISSION_LABELS[name]}`}
+        variant={isMissingAndRequired ? "primary" : "secondary"}
+        isCompact
+        onPress={() => requestPermission(name)}
+      />
+    : status === "granted" && (
+        <StatusLine icon="check" color="success" text="Granted" />
+      );
 
   return (
     <ListItem
-      leading={<IconTile icon={icon} tone={isUrgent ? "accent" : "neutral"} />}
+      leading={
+        <IconTile
+          icon={icon}
+          tone={isMissingAndRequired ? "accent" : "neutral"}
+        />
+      }
       title={PERMISSION_LABELS[name]}
       style={styles.row}
-      trailing={
-        isPermissionMissing(status) ?
-          <Button
-            label={buttonLabel}
-            aria-label={`${buttonLabel}: ${PERMISSION_LABELS[name]}`}
-            variant={isUrgent ? "primary" : "secondary"}
-            isCompact
-            onPress={() => requestPermission(name)}
-          />
-        : status === "granted" && (
-            <StatusLine icon="check" color="success" text="Granted" />
-          )
-      }
+      trailing={!isCompact && control}
     >
       <AppText variant="caption" color="secondary">
         {purpose}
       </AppText>
-      <AppText variant="caption" color={isUrgent ? "accent" : "tertiary"}>
+      <AppText
+        variant="caption"
+        color={isMissingAndRequired ? "accent" : "tertiary"}
+      >
         {usage ?? formatUsage(timerNames)}
       </AppText>
+      {isCompact && control}
     </ListItem>
   );
 }

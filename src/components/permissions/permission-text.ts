@@ -1,5 +1,9 @@
-import type { PermissionName } from "@/constants/permissions";
+import {
+  PERMISSION_LABELS,
+  type PermissionName,
+} from "@/constants/permissions";
 import type { PermissionStatus } from "@/platform/permissions";
+import { formatCount, formatList } from "@/utils/text";
 
 type PermissionText = {
   icon: string;
@@ -69,10 +73,16 @@ export const PERMISSION_TEXTS: Record<PermissionName, PermissionText> = {
   },
 };
 
-export function formatMissingCount(missingCount: number): string {
-  return missingCount === 1 ?
-      "1 permission is missing"
-    : `${missingCount} permissions are missing`;
+/** The notice for one or more `missingNames`, on the list and on the Permissions screen. */
+export function describeMissingPermissions(missingNames: PermissionName[]) {
+  const labels = missingNames.map((name) => `“${PERMISSION_LABELS[name]}”`);
+  return {
+    title: `${formatCount(missingNames.length, "permission is", "permissions are")} missing`,
+    message:
+      missingNames.includes("exactAlarms") ?
+        PERMISSION_TEXTS.exactAlarms.request
+      : `Some tasks can’t run without ${formatList(labels, 2)}.`,
+  };
 }
 
 export function getRequestLabel(status: PermissionStatus | undefined): string {

@@ -10,6 +10,7 @@ import {
 } from "@/db/run-log-entry";
 import { formatMissedMessage } from "@/engine/runs/run-entries";
 import { useAppNavigation } from "@/hooks/use-app-navigation";
+import { useIsCompactLayout } from "@/hooks/use-is-compact-layout";
 import {
   type DisplayContext,
   formatInlineDay,
@@ -30,14 +31,18 @@ export const RunCard = memo(function RunCard({
 }) {
   const context = useDisplayContext();
   const navigation = useAppNavigation();
+  const isCompact = useIsCompactLayout();
 
   return (
     <Card style={styles.card}>
-      <View accessible style={styles.header}>
+      <View
+        accessible
+        style={[styles.header, isCompact && styles.stackedHeader]}
+      >
         <AppText variant="label" style={styles.time}>
           {formatTime(Date.parse(entry.firedAt), context)}
         </AppText>
-        <AppText variant="label" style={styles.name}>
+        <AppText variant="label" style={!isCompact && styles.name}>
           {entry.timerName}
         </AppText>
         <OutcomeBadge entry={entry} />
@@ -152,12 +157,12 @@ const styles = StyleSheet.create({
   },
   header: {
     flexDirection: "row",
-    flexWrap: "wrap",
     alignItems: "flex-start",
     columnGap: SPACING.md,
   },
+  stackedHeader: { flexDirection: "column" },
   time: { fontVariant: ["tabular-nums"] },
-  name: { flex: 1, minWidth: 72 },
+  name: { flex: 1 },
   result: { flexDirection: "row", gap: SPACING.md },
   resultIcon: {
     height: TYPOGRAPHY.smallLabel.lineHeight,

@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { StyleSheet } from "react-native";
 import Svg, { Circle, Line } from "react-native-svg";
 import { useColors } from "@/hooks/use-theme";
@@ -23,6 +24,13 @@ export function BrightnessForm({
   params: { level },
   onChange,
 }: TaskFormProps<"brightness">) {
+  const [manualLevel, setManualLevel] = useState(DEFAULT_BRIGHTNESS_LEVEL);
+
+  function changeMode(isAutomatic: boolean) {
+    if (level !== "auto") setManualLevel(level);
+    onChange({ level: isAutomatic ? "auto" : manualLevel });
+  }
+
   return (
     <>
       <PreviewCard type="brightness">
@@ -39,9 +47,7 @@ export function BrightnessForm({
           label="Mode"
           choices={MODE_CHOICES}
           value={level === "auto"}
-          onChange={(isAutomatic) =>
-            onChange({ level: isAutomatic ? "auto" : DEFAULT_BRIGHTNESS_LEVEL })
-          }
+          onChange={changeMode}
         />
       </Field>
       {level !== "auto" && (

@@ -93,7 +93,7 @@ function StoredClipRow({
   const engine = useEngine();
   const context = useDisplayContext();
   const { showConfirmation, showError } = useOverlayActions();
-  const { activeTask, outcome, startTest, stopTest } = useTaskTest();
+  const { isActive, outcome, startTest, stopTest } = useTaskTest();
   const createdMs = Date.parse(clip.createdAt);
   const title = `${formatRelativeDay(createdMs, context)} ${formatTime(createdMs, context)}`;
   const usage = timerNames.length > 0 ? ` · ${formatList(timerNames, 1)}` : "";
@@ -134,12 +134,12 @@ function StoredClipRow({
       {...selection}
     >
       <IconButton
-        icon={activeTask ? "stop" : "play"}
-        label={activeTask ? "Stop clip" : "Play clip"}
+        icon={isActive ? "stop" : "play"}
+        label={isActive ? "Stop clip" : "Play clip"}
         accessibilityHint={title}
         color="accent"
         size={16}
-        onPress={activeTask ? stopTest : playClip}
+        onPress={isActive ? stopTest : playClip}
       />
       <IconButton
         icon="trash"

@@ -1,7 +1,8 @@
 import { useEffect, useRef } from "react";
-import { useActiveRecording } from "@/context/engine-state";
+import { useEditorRecording, useHasAlert } from "@/context/engine-state";
 import { useOverlayActions } from "@/context/overlay-store";
 import { useEngine, usePlatform } from "@/context/services";
+import { useDraftDisplayName } from "@/context/timer-editor-store";
 import { isPermissionGranted } from "@/engine/permission-statuses";
 import { useRequestPermission } from "@/hooks/use-request-permission";
 import { RECORD_SECONDS_RANGE } from "@/tasks/record-play";
@@ -10,30 +11,29 @@ import { Button } from "../Button";
 import { PERMISSION_TEXTS } from "../permissions/permission-text";
 import { PreviewCard } from "./PreviewCard";
 
+type ClipRecorderProps = { clipId: string; onChange(clipId: string): void };
+
 /** The Record and Stop control. Each recording becomes a new clip. */
-export function ClipRecorder({
-  onRecorded,
-}: {
-  onRecorded(clipId: string): void;
-}) {
+export function ClipRecorder({ clipId, onChange }: ClipRecorderProps) {
   const engine = useEngine();
   const { generateId, permissions } = usePlatform();
   const { showError, showToast } = useOverlayActions();
   const requestPermission = useRequestPermission();
-  const activeRecording = useActiveRecording();
-  const recording =
-    activeRecording?.timerName === null ? activeRecording : null;
-  const isMountedRef = useRef(false);
+  const timerName = useDraftDisplayName();
+  const recording = useEditorRecording();
+  const isCovered = useHasAlert();
+  const isVisibleRef = useRef(false);
 
-  // Leaving ends the recording. It is kept as a clip, but not selected.
+  // The microphone is open only while Stop is on screen. What was recorded is kept.
   useEffect(() => {
-    isMountedRef.current = true;
+    if (isCovered) return;
+    isVisibleRef.current = true;
     return () => {
-      isMountedRef.current = false;
+      isVisibleRef.current = false;
       const current = engine.state.activeRecording.getState();
-      if (current?.timerName === null) current.stop();
+      if (current?.source === "editor") current.stop();
     };
-  }, [engine]);
+  }, [engine, isCovered]);
 
   async function recordClip() {
     if (!(await isPermissionGranted(permissions, "microphone")))
@@ -41,14 +41,23 @@ export function ClipRecorder({
     if (!(await isPermissionGranted(permissions, "microphone"))) {
       return showToast({ message: PERMISSION_TEXTS.microphone.request });
     }
+    if (!isVisibleRef.current) return;
 
-    const clip = await engine.recordClip({
-      clipId: generateId(),
-      timerName: null,
+    // Selected from the start, so that Done during the recording keeps this clip.
+    const newClipId = generateId();
+    onChange(newClipId);
+    await engine.recordClip({
+      clipId: newClipId,
+      source: "editor",
+      timerName,
       maxSeconds: RECORD_SECONDS_RANGE.max,
       signal: new AbortController().signal,
     });
-    if (clip && isMountedRef.current) onRecorded(clip.id);
+  }
+
+  function handleFailure(error: unknown) {
+    onChange(clipId);
+    showError(error);
   }
 
   return (
@@ -65,7 +74,7 @@ export function ClipRecorder({
           label="Record"
           icon="microphone"
           variant="secondary"
-          onPress={() => recordClip().catch(showError)}
+          onPress={() => recordClip().catch(handleFailure)}
         />
       }
     </PreviewCard>

@@ -32,7 +32,11 @@ export function DialogForm(props: TaskFormProps<"dialog">) {
           </AppText>
         </View>
       </PreviewCard>
-      <MessageFields {...props} maxBodyLength={MAX_DIALOG_BODY_LENGTH} />
+      <MessageFields
+        {...props}
+        maxBodyLength={MAX_DIALOG_BODY_LENGTH}
+        hint="For a sound too, add a Ringtone or Vibrate task."
+      />
     </>
   );
 }

@@ -2,6 +2,7 @@ import { useCallback } from "react";
 import { usePlatform } from "@/context/services";
 import { useAsyncValue } from "@/hooks/use-async-value";
 import { MAX_SMS_BODY_LENGTH } from "@/tasks/group-sms";
+import { isValidPhoneNumber } from "@/tasks/phone-number";
 import { formatCount } from "@/utils/text";
 import { TextField } from "../fields/TextField";
 import { Notice } from "../Notice";
@@ -17,7 +18,9 @@ export function GroupSmsForm({
   onChange,
 }: TaskFormProps<"groupSms">) {
   const partCount = usePartCount(body.trim());
-  const totalPartCount = partCount * recipients.length;
+  const totalPartCount =
+    partCount *
+    recipients.filter(({ number }) => isValidPhoneNumber(number)).length;
 
   return (
     <>

@@ -4,12 +4,14 @@ import type { TaskFormProps } from "./task-form-props";
 
 type MessageFieldsProps = TaskFormProps<"dialog" | "notification"> & {
   maxBodyLength: number;
+  hint?: string;
 };
 
 export function MessageFields({
   params,
   errors,
   maxBodyLength,
+  hint,
   onChange,
 }: MessageFieldsProps) {
   return (
@@ -17,6 +19,7 @@ export function MessageFields({
       <TextField
         label="Title"
         placeholder="What should it say?"
+        autoFocus={params.title === "" && params.body === ""}
         value={params.title}
         maxLength={MAX_TITLE_LENGTH}
         error={errors.title}
@@ -28,6 +31,7 @@ export function MessageFields({
         multiline
         value={params.body}
         maxLength={maxBodyLength}
+        hint={hint}
         error={errors.body}
         onChangeText={(body) => onChange({ body })}
       />

@@ -1,4 +1,5 @@
 import { useDraftDisplayName } from "@/context/timer-editor-store";
+import { getNotificationContent } from "@/tasks/message";
 import { MAX_NOTIFICATION_BODY_LENGTH } from "@/tasks/notification";
 import { MessageFields } from "./MessageFields";
 import { NotificationPreview } from "./NotificationPreview";
@@ -12,8 +13,7 @@ export function NotificationForm(props: TaskFormProps<"notification">) {
     <>
       <PreviewCard type="notification">
         <NotificationPreview
-          title={props.params.title || timerName}
-          body={props.params.body}
+          {...getNotificationContent(props.params, timerName)}
         />
       </PreviewCard>
       <MessageFields {...props} maxBodyLength={MAX_NOTIFICATION_BODY_LENGTH} />

@@ -1,4 +1,5 @@
-import { useLoadStatus } from "@/context/engine-state";
+import { useState } from "react";
+import { useEditorRecording, useLoadStatus } from "@/context/engine-state";
 import { useEngine, usePlatform } from "@/context/services";
 import { useClipOptions } from "@/hooks/use-clip-options";
 import {
@@ -39,12 +40,19 @@ export function RecordPlayForm({
   const engine = useEngine();
   const { generateId } = usePlatform();
   const status = useLoadStatus("clips");
+  const isRecording = useEditorRecording() !== null;
   const clipOptions = useClipOptions();
 
   const isRecordTask = params.action === "record";
   const isKnownClip = clipOptions.some(
     ({ clipId }) => clipId === params.clipId
   );
+  const isClipDeleted =
+    status === "ready" &&
+    !isRecordTask &&
+    !isRecording &&
+    params.clipId !== "" &&
+    !isKnownClip;
   const newClipOption = {
     clipId: isKnownClip ? "" : params.clipId,
     timerNames: [],
@@ -53,15 +61,18 @@ export function RecordPlayForm({
   const selectClip = (clipId: string) =>
     onChange({ clipId: clipId || generateId() });
 
-  // Recording starts on a new clip, so that it replaces none unless the user chooses to.
-  function changeAction(action: RecordPlayParams["action"]) {
-    if (action === "record") onChange({ action, clipId: generateId() });
-    else
-      onChange({
-        ...recordPlayDefinition.defaultParams,
-        action,
-        clipId: isKnownClip ? params.clipId : "",
-      });
+  // Each action keeps its own values. A record task starts on a new clip, so
+  // that it replaces none unless the user chooses to.
+  const [otherActionParams, setOtherActionParams] = useState<RecordPlayParams>(
+    () => ({
+      ...recordPlayDefinition.defaultParams,
+      ...(!isRecordTask && { action: "record", clipId: generateId() }),
+    })
+  );
+
+  function switchAction() {
+    setOtherActionParams(params);
+    onChange(otherActionParams);
   }
 
   return (
@@ -69,15 +80,20 @@ export function RecordPlayForm({
       <OptionList
         options={ACTION_OPTIONS}
         value={params.action}
-        onChange={changeAction}
+        onChange={switchAction}
       />
-      {!isRecordTask && <ClipRecorder onRecorded={selectClip} />}
+      {!isRecordTask && (
+        <ClipRecorder
+          clipId={params.clipId}
+          onChange={(clipId) => onChange({ clipId })}
+        />
+      )}
       {isRecordTask && (
         <NumberField
           label="Record for"
           unit="sec"
           hint="A screen with Stop always shows while it records."
-          initialValue={params.recordSeconds}
+          value={params.recordSeconds}
           error={errors.recordSeconds}
           onChange={(recordSeconds) => onChange({ recordSeconds })}
         />
@@ -98,15 +114,12 @@ export function RecordPlayForm({
             action={{ label: "Retry", onPress: engine.refreshState }}
           />
         )}
-        {status === "ready" &&
-          !isRecordTask &&
-          !isKnownClip &&
-          params.clipId !== "" && (
-            <Notice
-              tone="accent"
-              message="This task’s clip was deleted. Choose or record another."
-            />
-          )}
+        {isClipDeleted && (
+          <Notice
+            tone="accent"
+            message="This task’s clip was deleted. Choose or record another."
+          />
+        )}
         {options.length > 0 && (
           <ClipList
             options={options}

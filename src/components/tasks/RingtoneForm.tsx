@@ -67,7 +67,7 @@ export function RingtoneForm({
         label="Play for"
         unit="sec"
         hint="It stops sooner when you tap Stop, or OK in this timer’s dialog."
-        initialValue={params.playSeconds}
+        value={params.playSeconds}
         error={errors.playSeconds}
         onChange={(playSeconds) => onChange({ playSeconds })}
       />

@@ -1,5 +1,5 @@
 import type { ComponentType } from "react";
-import type { Task, TaskType } from "@/tasks/task";
+import type { Task, TaskParams, TaskType } from "@/tasks/task";
 import type { FieldErrors } from "@/utils/validation";
 import { AppControlForm } from "./AppControlForm";
 import { BrightnessForm } from "./BrightnessForm";
@@ -31,7 +31,7 @@ const FORMS: { [Type in TaskType]: ComponentType<TaskFormProps<Type>> } = {
 type Props<Type extends TaskType> = {
   task: Task<Type>;
   errors: FieldErrors;
-  onChange(task: Task<Type>): void;
+  onChange(changes: Partial<TaskParams<Type>>): void;
 };
 
 export function TaskForm<Type extends TaskType>({
@@ -40,13 +40,5 @@ export function TaskForm<Type extends TaskType>({
   onChange,
 }: Props<Type>) {
   const Form: ComponentType<TaskFormProps<Type>> = FORMS[task.type];
-  return (
-    <Form
-      params={task.params}
-      errors={errors}
-      onChange={(changes) =>
-        onChange({ ...task, params: { ...task.params, ...changes } })
-      }
-    />
-  );
+  return <Form params={task.params} errors={errors} onChange={onChange} />;
 }

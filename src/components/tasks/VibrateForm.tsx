@@ -33,7 +33,7 @@ export function VibrateForm({ params, onChange }: TaskFormProps<"vibrate">) {
       <NumberField
         label="Count"
         unit="times"
-        initialValue={params.count}
+        value={params.count}
         error={errors.count}
         onChange={(count) => onChange({ count })}
       />
@@ -42,7 +42,7 @@ export function VibrateForm({ params, onChange }: TaskFormProps<"vibrate">) {
           label="Duration"
           unit="ms"
           hint="Of each vibration"
-          initialValue={params.durationMs}
+          value={params.durationMs}
           error={errors.durationMs}
           onChange={(durationMs) => onChange({ durationMs })}
         />
@@ -50,7 +50,7 @@ export function VibrateForm({ params, onChange }: TaskFormProps<"vibrate">) {
           label="Interval"
           unit="ms"
           hint="The pause in between"
-          initialValue={params.intervalMs}
+          value={params.intervalMs}
           error={errors.intervalMs}
           onChange={(intervalMs) => onChange({ intervalMs })}
         />

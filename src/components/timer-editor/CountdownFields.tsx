@@ -1,5 +1,7 @@
-import { useState } from "react";
-import { type DurationParts, splitDuration } from "@/schedule/format-duration";
+import {
+  type DurationParts,
+  getTotalSeconds,
+} from "@/schedule/format-duration";
 import { ChoiceChips } from "../ChoiceChips";
 import { Columns } from "../Columns";
 import { Field } from "../fields/Field";
@@ -23,31 +25,26 @@ export function CountdownFields({
   errors,
   onChange,
 }: ScheduleFieldsProps) {
-  // The parts are kept as typed, so 90 minutes stays 90 minutes.
-  const [parts, setParts] = useState(() =>
-    splitDuration(form.countdownSeconds || 0)
-  );
-
-  function updateParts(newParts: DurationParts) {
-    setParts(newParts);
-    onChange({
-      countdownSeconds:
-        newParts.hours * 3600 + newParts.minutes * 60 + newParts.seconds,
-    });
-  }
+  const parts = form.countdownDuration;
+  const durationError =
+    Number.isNaN(getTotalSeconds(parts)) ? "Use whole numbers." : (
+      errors.countdownSeconds
+    );
 
   return (
     <>
-      <Field error={errors.countdownSeconds}>
+      <Field error={durationError}>
         <Columns minColumnWidth={64}>
           {DURATION_FIELDS.map(({ part, label }) => (
             <NumberField
               key={part}
               label={label}
               isLarge
-              initialValue={parts[part]}
+              value={parts[part]}
               emptyValue={0}
-              onChange={(value) => updateParts({ ...parts, [part]: value })}
+              onChange={(value) =>
+                onChange({ countdownDuration: { ...parts, [part]: value } })
+              }
             />
           ))}
         </Columns>
@@ -56,7 +53,7 @@ export function CountdownFields({
         label="Start"
         hint={
           form.countdownStart === "now" ?
-            "Counts down from the moment you save or switch it on."
+            "Starts when you save a new duration, or switch it on."
           : undefined
         }
       >

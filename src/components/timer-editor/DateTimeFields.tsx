@@ -1,5 +1,6 @@
 import { StyleSheet } from "react-native";
 import { SPACING } from "@/constants/theme";
+import { useOverlayActions } from "@/context/overlay-store";
 import { usePlatform } from "@/context/services";
 import { useDisplayContext, useUses24HourClock } from "@/context/time-provider";
 import { parseIsoDate, parseIsoTime } from "@/schedule/calendar";
@@ -26,10 +27,11 @@ export function DateField({
   onChange,
 }: DateTimeFieldProps) {
   const { pickers } = usePlatform();
+  const { showError } = useOverlayActions();
   const text = formatDay(parseIsoDate(value), useDisplayContext());
 
   async function pickDate() {
-    const date = await pickers.pickDate(value);
+    const date = await pickers.pickDate(value).catch(showError);
     if (date) onChange(date);
   }
 
@@ -46,10 +48,11 @@ export function DateField({
 
 function useTimePicker({ value, onChange }: DateTimeFieldProps) {
   const { pickers } = usePlatform();
+  const { showError } = useOverlayActions();
   const text = formatLocalTime(parseIsoTime(value), useUses24HourClock());
 
   async function pickTime() {
-    const time = await pickers.pickTime(value);
+    const time = await pickers.pickTime(value).catch(showError);
     if (time) onChange(time);
   }
 

@@ -143,7 +143,7 @@ const useStyles = createStylesHook((colors) => ({
   },
   summary: { flex: 1 },
   summaryContent: { paddingRight: 0 },
-  menuButton: { width: 36 },
+  menuButton: { marginHorizontal: -6 },
   dragHandle: {
     width: TOUCH_TARGET_SIZE,
     alignSelf: "stretch",

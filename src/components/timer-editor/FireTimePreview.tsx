@@ -1,11 +1,15 @@
 import { View } from "react-native";
 import { RADIUS, SPACING } from "@/constants/theme";
+import { SECOND_MS } from "@/constants/time";
 import { useTimer } from "@/context/engine-state";
+import { usePlatform } from "@/context/services";
 import { useDisplayContext } from "@/context/time-provider";
 import { useDraftId, useDraftSchedule } from "@/context/timer-editor-store";
 import { previewFireTimes } from "@/engine/timers/upcoming-times";
+import { useIsCompactLayout } from "@/hooks/use-is-compact-layout";
 import { createStylesHook } from "@/hooks/use-theme";
 import {
+  type DisplayContext,
   formatRelativeDay,
   formatTime,
   formatTimeUntil,
@@ -20,13 +24,17 @@ import { AppText } from "../AppText";
 import { Card } from "../Card";
 import { IconTile } from "../IconTile";
 import { ListItem } from "../ListItem";
+import { StatusLine } from "../StatusLine";
 import { PauseStatus } from "../timers/PauseStatus";
 
 export const PREVIEW_FIRE_TIME_COUNT = 5;
 
 export function FireTimePreview() {
   const styles = useStyles();
-  const context = useDisplayContext();
+  const { clock } = usePlatform();
+  // A countdown starts on the second, so the start of the minute is not precise enough.
+  const nowMs = Math.floor(clock.getNowMs() / SECOND_MS) * SECOND_MS;
+  const context = { ...useDisplayContext(), nowMs };
   const schedule = useDraftSchedule();
   const storedTimer = useTimer(useDraftId());
 
@@ -35,6 +43,11 @@ export function FireTimePreview() {
     error ?
       []
     : previewFireTimes(schedule, storedTimer, context, PREVIEW_FIRE_TIME_COUNT);
+
+  const keepsSchedule =
+    storedTimer && !error && isSameSchedule(storedTimer, schedule);
+  const staysDisabled =
+    keepsSchedule && !storedTimer.enabled && storedTimer.tasks.length > 0;
 
   if (fireTimes.length === 0) {
     const reason =
@@ -52,11 +65,21 @@ export function FireTimePreview() {
 
   return (
     <Card role="list" style={styles.card}>
-      {storedTimer && isSameSchedule(storedTimer, schedule) && (
-        <PauseStatus timer={storedTimer} />
+      {keepsSchedule && <PauseStatus timer={storedTimer} />}
+      {staysDisabled && (
+        <StatusLine
+          icon="power-off"
+          color="secondary"
+          text="Disabled until you switch it on"
+        />
       )}
       {fireTimes.map((fireTime, index) => (
-        <FireTimeRow key={fireTime} fireTime={fireTime} isNext={index === 0} />
+        <FireTimeRow
+          key={fireTime}
+          fireTime={fireTime}
+          isNext={index === 0}
+          context={context}
+        />
       ))}
     </Card>
   );
@@ -65,12 +88,14 @@ export function FireTimePreview() {
 function FireTimeRow({
   fireTime,
   isNext,
+  context,
 }: {
   fireTime: number;
   isNext: boolean;
+  context: DisplayContext;
 }) {
   const styles = useStyles();
-  const context = useDisplayContext();
+  const isCompact = useIsCompactLayout();
   const day = formatRelativeDay(fireTime, context);
   const time = formatTime(fireTime, context);
 
@@ -88,19 +113,25 @@ function FireTimeRow({
       <AppText variant="smallLabel" style={styles.time}>
         {time}
       </AppText>
-      <AppText
-        variant="caption"
-        color={isNext ? "accent" : "tertiary"}
-        style={styles.timeUntil}
-      >
-        {formatTimeUntil(fireTime, context)}
-      </AppText>
+      {!isCompact && (
+        <AppText
+          variant="caption"
+          color={isNext ? "accent" : "tertiary"}
+          style={styles.timeUntil}
+        >
+          {formatTimeUntil(fireTime, context)}
+        </AppText>
+      )}
     </View>
   );
 }
 
 const useStyles = createStylesHook((colors) => ({
-  card: { gap: 10, paddingHorizontal: SPACING.lg, paddingVertical: 14 },
+  card: {
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
   emptyCard: { paddingVertical: SPACING.xs },
   row: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
   dot: {

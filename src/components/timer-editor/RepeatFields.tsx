@@ -1,11 +1,16 @@
 import { StyleSheet } from "react-native";
 import Animated, { FadeIn } from "react-native-reanimated";
 import { SPACING } from "@/constants/theme";
+import { SECOND_MS } from "@/constants/time";
 import { useUses24HourClock } from "@/context/time-provider";
 import { formatLocalTime } from "@/schedule/format-date-time";
 import { formatDuration } from "@/schedule/format-duration";
-import { convertToSchedule, type ScheduleForm } from "@/schedule/schedule-form";
-import { countTimesOfDay, getTimesOfDay } from "@/schedule/times-of-day";
+import { convertToSchedule } from "@/schedule/schedule-form";
+import {
+  countTimesOfDay,
+  getTimesOfDay,
+  type TimesOfDay,
+} from "@/schedule/times-of-day";
 import { validateSchedule } from "@/schedule/validate-schedule";
 import { ChoiceChips } from "../ChoiceChips";
 import { Columns } from "../Columns";
@@ -14,14 +19,28 @@ import { NumberField } from "../fields/NumberField";
 import { Toggle } from "../Toggle";
 import { TimeField } from "./DateTimeFields";
 import type { ScheduleFieldsProps } from "./schedule-fields";
+import { ShortcutRow } from "./ShortcutRow";
+
+const INTERVAL_SHORTCUTS = [30, 60, 240, 480].map((value) => ({
+  value,
+  label: formatDuration(value * 60),
+}));
 
 const END_CHOICES = [
   { value: "time", label: "End time" },
   { value: "count", label: "Count" },
 ] as const;
 
-export function RepeatFields({ form, errors, onChange }: ScheduleFieldsProps) {
+export function RepeatFields({
+  form,
+  onChange,
+}: Omit<ScheduleFieldsProps, "errors">) {
   const uses24HourClock = useUses24HourClock();
+  const schedule = convertToSchedule(form);
+  // These fields depend on each other, so their errors show as the user types.
+  const errors = validateSchedule(schedule);
+  const error =
+    errors.repeatIntervalMin ?? errors.repeatEndTime ?? errors.repeatCount;
 
   return (
     <>
@@ -40,13 +59,19 @@ export function RepeatFields({ form, errors, onChange }: ScheduleFieldsProps) {
             value={form.repeatEnd}
             onChange={(repeatEnd) => onChange({ repeatEnd })}
           />
-          <Field hint={formatRepeatHint(form, uses24HourClock)}>
+          <Field
+            error={error}
+            hint={
+              error ? undefined : (
+                formatRepeatHint(getTimesOfDay(schedule), uses24HourClock)
+              )
+            }
+          >
             <Columns>
               <NumberField
                 label="Every"
                 unit="min"
-                initialValue={form.repeatIntervalMin}
-                error={errors.repeatIntervalMin}
+                value={form.repeatIntervalMin}
                 onChange={(repeatIntervalMin) =>
                   onChange({ repeatIntervalMin })
                 }
@@ -55,18 +80,20 @@ export function RepeatFields({ form, errors, onChange }: ScheduleFieldsProps) {
                 <TimeField
                   label="Until"
                   value={form.repeatEndTime}
-                  error={errors.repeatEndTime}
                   onChange={(repeatEndTime) => onChange({ repeatEndTime })}
                 />
               : <NumberField
                   label="In total"
                   unit="times"
-                  initialValue={form.repeatCount}
-                  error={errors.repeatCount}
+                  value={form.repeatCount}
                   onChange={(repeatCount) => onChange({ repeatCount })}
                 />
               }
             </Columns>
+            <ShortcutRow
+              shortcuts={INTERVAL_SHORTCUTS}
+              onChange={(repeatIntervalMin) => onChange({ repeatIntervalMin })}
+            />
           </Field>
         </Animated.View>
       )}
@@ -75,19 +102,13 @@ export function RepeatFields({ form, errors, onChange }: ScheduleFieldsProps) {
 }
 
 function formatRepeatHint(
-  form: ScheduleForm,
+  timesOfDay: TimesOfDay,
   uses24HourClock: boolean
-): string | undefined {
-  const schedule = convertToSchedule(form);
-  const { repeatIntervalMin, repeatEndTime, repeatCount } =
-    validateSchedule(schedule);
-  if (repeatIntervalMin || repeatEndTime || repeatCount) return undefined;
-
-  const timesOfDay = getTimesOfDay(schedule);
+): string {
   const count = countTimesOfDay(timesOfDay);
   if (count === 1) return "That leaves room for the first time only.";
   const lastTime = formatLocalTime(timesOfDay.lastMs, uses24HourClock);
-  return `${count} times a day, ${formatDuration(form.repeatIntervalMin * 60)} apart, the last at ${lastTime}.`;
+  return `${count} times a day, ${formatDuration(timesOfDay.intervalMs / SECOND_MS)} apart, the last at ${lastTime}.`;
 }
 
 const styles = StyleSheet.create({

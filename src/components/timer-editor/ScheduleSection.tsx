@@ -25,7 +25,7 @@ import { CountdownFields } from "./CountdownFields";
 import { DateField, LargeTimeField } from "./DateTimeFields";
 import { RepeatFields } from "./RepeatFields";
 import type { ScheduleFieldsProps } from "./schedule-fields";
-import { SelectionShortcuts } from "./SelectionShortcuts";
+import { ShortcutRow } from "./ShortcutRow";
 import { WeekdayChips } from "./WeekdayChips";
 import { YearlyFields } from "./YearlyFields";
 
@@ -41,8 +41,8 @@ const MODE_CHOICES: Choice<ScheduleMode>[] = [
 ];
 
 const WEEKDAY_SHORTCUTS = [
-  { label: "Every day", values: WEEKDAYS },
-  { label: "Mon–Fri", values: [1, 2, 3, 4, 5] },
+  { label: "Every day", value: WEEKDAYS },
+  { label: "Mon–Fri", value: [1, 2, 3, 4, 5] },
 ];
 
 const MODE_FIELDS: Record<ScheduleMode, ComponentType<ScheduleFieldsProps>> = {
@@ -92,7 +92,7 @@ export function ScheduleSection({ showsErrors }: { showsErrors: boolean }) {
         {!isCountdown && (
           <>
             <CardDivider />
-            <RepeatFields {...fieldsProps} />
+            <RepeatFields form={form} onChange={updateForm} />
           </>
         )}
       </Card>
@@ -121,7 +121,8 @@ function WeeklyFields({ form, errors, onChange }: ScheduleFieldsProps) {
   return (
     <Field error={errors.weekdays}>
       <WeekdayChips values={form.weekdays} onChange={setWeekdays} />
-      <SelectionShortcuts
+      <ShortcutRow
+        emptyValue={[]}
         shortcuts={WEEKDAY_SHORTCUTS}
         onChange={setWeekdays}
       />
@@ -135,7 +136,7 @@ function EveryNDaysFields({ form, errors, onChange }: ScheduleFieldsProps) {
       <NumberField
         label="Every"
         unit="days"
-        initialValue={form.everyNDays}
+        value={form.everyNDays}
         error={errors.everyNDays}
         onChange={(everyNDays) => onChange({ everyNDays })}
       />

@@ -9,7 +9,7 @@ import { ChipGrid, type GridOption } from "../ChipGrid";
 import { ChoiceChips } from "../ChoiceChips";
 import { Field } from "../fields/Field";
 import type { ScheduleFieldsProps } from "./schedule-fields";
-import { SelectionShortcuts } from "./SelectionShortcuts";
+import { ShortcutRow } from "./ShortcutRow";
 import { WeekdayChips } from "./WeekdayChips";
 
 const MONTH_OPTIONS: GridOption[] = MONTHS.map((month) => ({
@@ -51,8 +51,9 @@ export function YearlyFields({ form, errors, onChange }: ScheduleFieldsProps) {
           values={form.months}
           onChange={setMonths}
         />
-        <SelectionShortcuts
-          shortcuts={[{ label: "Every month", values: MONTHS }]}
+        <ShortcutRow
+          emptyValue={[]}
+          shortcuts={[{ label: "Every month", value: MONTHS }]}
           onChange={setMonths}
         />
       </Field>

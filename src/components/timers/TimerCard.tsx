@@ -11,18 +11,13 @@ import {
 } from "@/schedule/format-date-time";
 import { formatDuration } from "@/schedule/format-duration";
 import { formatScheduleSummary } from "@/schedule/schedule-summary";
-import { formatCount } from "@/utils/text";
 import { AppText } from "../AppText";
 import { Card } from "../Card";
 import { Figure, TimeFigure } from "../Figure";
-import { IconTile } from "../IconTile";
 import { OUTCOME_APPEARANCES } from "../run-log/outcome-appearance";
 import { StatusLine } from "../StatusLine";
-import { TASK_APPEARANCES } from "../tasks/task-appearance";
+import { TaskCount } from "../tasks/TaskCount";
 import { PauseStatus } from "./PauseStatus";
-
-const MAX_TASK_ICON_COUNT = 3;
-const TASK_ICON_SIZE = 26;
 
 const LAST_RESULT_LABELS: Record<RunOutcome, string> = {
   running: "Started",
@@ -50,7 +45,7 @@ export function TimerCard({ timer }: TimerProps) {
       </AppText>
       <PauseStatus timer={timer} />
       <View style={styles.footer}>
-        <TaskCount timer={timer} />
+        <TaskCount tasks={timer.tasks} />
         <LastResult timer={timer} />
       </View>
     </Card>
@@ -62,6 +57,7 @@ function NextFireTime({ timer }: TimerProps) {
   const areAlarmsRefused = useIsPermissionMissing("exactAlarms");
 
   if (timer.nextFireAt !== null && !areAlarmsRefused) {
+    const fireTime = Date.parse(timer.nextFireAt);
     return (
       <View style={styles.nextFire}>
         <TimeFigure
@@ -69,7 +65,9 @@ function NextFireTime({ timer }: TimerProps) {
           size="medium"
         />
         <AppText variant="smallLabel" color="accent">
-          {formatRelativeDay(Date.parse(timer.nextFireAt), context)}
+          {timer.mode === "countdown" ?
+            `Ends ${formatInlineDay(fireTime, context)}`
+          : formatRelativeDay(fireTime, context)}
         </AppText>
       </View>
     );
@@ -94,27 +92,6 @@ function NextFireTime({ timer }: TimerProps) {
         color={timer.enabled ? "error" : "secondary"}
       >
         {timer.enabled ? "Needs exact alarms" : "Disabled"}
-      </AppText>
-    </View>
-  );
-}
-
-function TaskCount({ timer: { tasks } }: TimerProps) {
-  return (
-    <View style={styles.tasks}>
-      {tasks.slice(0, MAX_TASK_ICON_COUNT).map(({ id, type }) => (
-        <IconTile
-          key={id}
-          icon={TASK_APPEARANCES[type].icon}
-          size={TASK_ICON_SIZE}
-        />
-      ))}
-      <AppText
-        variant="caption"
-        color="tertiary"
-        style={tasks.length > 0 && styles.taskCount}
-      >
-        {tasks.length === 0 ? "No tasks" : formatCount(tasks.length, "task")}
       </AppText>
     </View>
   );
@@ -155,7 +132,6 @@ const styles = StyleSheet.create({
     columnGap: SPACING.sm,
   },
   footer: {
-    minHeight: TASK_ICON_SIZE,
     flexDirection: "row",
     flexWrap: "wrap",
     alignContent: "center",
@@ -165,6 +141,4 @@ const styles = StyleSheet.create({
     marginTop: SPACING.sm,
     paddingRight: SPACING.xl,
   },
-  tasks: { flexDirection: "row", alignItems: "center", gap: SPACING.xs },
-  taskCount: { marginLeft: SPACING.xs },
 });

@@ -1,13 +1,11 @@
 import { StyleSheet, View } from "react-native";
-import { PERMISSION_LABELS } from "@/constants/permissions";
 import { SPACING } from "@/constants/theme";
 import { useMissingRequiredPermissions } from "@/context/engine-state";
 import { useAppNavigation } from "@/hooks/use-app-navigation";
-import { formatList } from "@/utils/text";
 import { DamageNotice } from "../DamageNotice";
 import { Icon } from "../Icon";
 import { Notice } from "../Notice";
-import { formatMissingCount } from "../permissions/permission-text";
+import { describeMissingPermissions } from "../permissions/permission-text";
 import { Touchable, WIDE_PRESSED_SCALE } from "../Touchable";
 
 export function TimerListBanners() {
@@ -27,14 +25,6 @@ function PermissionBanner() {
   const missingNames = useMissingRequiredPermissions();
   if (missingNames.length === 0) return null;
 
-  const message =
-    missingNames.includes("exactAlarms") ?
-      "No timer can fire until you allow exact alarms."
-    : formatList(
-        missingNames.map((name) => PERMISSION_LABELS[name]),
-        2
-      );
-
   return (
     <Touchable
       pressedScale={WIDE_PRESSED_SCALE}
@@ -42,8 +32,7 @@ function PermissionBanner() {
     >
       <Notice
         tone="accent"
-        title={formatMissingCount(missingNames.length)}
-        message={message}
+        {...describeMissingPermissions(missingNames)}
         trailing={<Icon name="chevron-right" size={14} color="accent" />}
       />
     </Touchable>

@@ -6,6 +6,7 @@ import {
 } from "@/context/engine-state";
 import { useDisplayContext } from "@/context/time-provider";
 import type { Timer } from "@/db/timer";
+import { isCountdownRunning } from "@/engine/timers/countdown";
 import { useAppNavigation } from "@/hooks/use-app-navigation";
 import { createStylesHook } from "@/hooks/use-theme";
 import { formatTimeUntil } from "@/schedule/format-date-time";
@@ -44,8 +45,15 @@ function NextFireLine() {
   const styles = useStyles();
   const context = useDisplayContext();
   const areAlarmsRefused = useIsPermissionMissing("exactAlarms");
+  // A running countdown has its own bar.
+  const isRunning = (timer: Timer) => isCountdownRunning(timer, context.nowMs);
+  const hasCountdown = useTimerSelection(
+    (timers) => !areAlarmsRefused && timers.some(isRunning)
+  );
   const nextFire = useTimerSelection((timers) =>
-    areAlarmsRefused ? null : findNextFire(timers)
+    areAlarmsRefused ? null : (
+      findNextFire(timers.filter((timer) => !isRunning(timer)))
+    )
   );
 
   return (
@@ -62,7 +70,7 @@ function NextFireLine() {
             Next: <AppText variant="smallLabel">{nextFire.timerName}</AppText>{" "}
             {formatTimeUntil(nextFire.fireTime, context)}
           </>
-        : "Nothing is scheduled"}
+        : `Nothing ${hasCountdown ? "else " : ""}is scheduled`}
       </AppText>
     </View>
   );

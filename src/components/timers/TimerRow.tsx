@@ -1,5 +1,6 @@
 import { memo } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
+import Animated, { FadeIn, FadeOut } from "react-native-reanimated";
 import { SPACING } from "@/constants/theme";
 import { useTimer } from "@/context/engine-state";
 import { useOverlayActions } from "@/context/overlay-store";
@@ -38,7 +39,7 @@ function TimerControls({ timer }: { timer: Timer }) {
   }
 
   return (
-    <View>
+    <Animated.View entering={FadeIn} exiting={FadeOut}>
       <Touchable
         pressedScale={WIDE_PRESSED_SCALE}
         onPress={() => editTimer(timer)}
@@ -60,7 +61,7 @@ function TimerControls({ timer }: { timer: Timer }) {
         style={styles.menuButton}
         onPress={openMenu}
       />
-    </View>
+    </Animated.View>
   );
 }
 

@@ -2,7 +2,7 @@ import { WEEKDAYS } from "@/schedule/calendar";
 import type { Schedule } from "@/schedule/schedule";
 import type { Task } from "@/tasks/task";
 
-/** The ideas of the empty list. The editor replaces the task ids. */
+/** The templates that the empty list offers. The editor replaces the task ids. */
 export const TIMER_TEMPLATES: {
   name: string;
   schedule: Schedule;

@@ -116,7 +116,7 @@ describe("the queue", () => {
   });
 
   test.each(["leaveApp", "reboot"])(
-    "is recalled by a silent notification after %s",
+    "posts a silent notification after %s",
     async (eventName) => {
       await fireTimer();
       phone[eventName]();
@@ -128,7 +128,7 @@ describe("the queue", () => {
     }
   );
 
-  test("loses the dialogs of a deleted timer", async () => {
+  test("removes the dialogs of a deleted timer", async () => {
     await fireTimer();
     await phone.getEngine().deleteTimer(TIMER_ID);
     expect(phone.readPendingDialogs()).toEqual([]);

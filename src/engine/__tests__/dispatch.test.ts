@@ -236,6 +236,14 @@ describe.each(["unreadableKeys", "unwritableKeys"])(
       expect(phone.getNotifications("problems")).toHaveLength(1);
     });
 
+    test("withdraws its notification after a step succeeds", async () => {
+      phone.store[failingKeys].clear();
+      await phone.advanceBy(RETRY_DELAY_MS);
+      expect(
+        await phone.notifier.isShown(phone.getNotifications("problems")[0].id)
+      ).toBe(false);
+    });
+
     test("is retried 5 minutes later", async () => {
       phone.store[failingKeys].clear();
       await phone.advanceBy(RETRY_DELAY_MS);

@@ -66,6 +66,7 @@ describe("a run in progress", () => {
 
   describe.each([
     ["disabled", (engine) => engine.setTimerEnabled(TIMER_ID, false)],
+    ["saved without tasks", () => phone.saveTimer({ tasks: [] })],
     ["deleted", (engine) => engine.deleteTimer(TIMER_ID)],
   ])("whose timer is %s", (_name, stopTimer) => {
     beforeEach(async () => {
@@ -204,4 +205,13 @@ test("Test reports its result and writes no log entry", async () => {
   }).completion;
   expect(onResult).toHaveBeenCalledWith({ status: "ok", message: "Posted" });
   expect(phone.readRunLog()).toEqual([]);
+});
+
+test("a miss that is notified slowly does not replace the result of a later run", async () => {
+  await phone.saveTimer({ tasks: [buildTask("brightness")] });
+  phone.notifier.post = () =>
+    new Promise((resolve) => phone.clock.setTimeout(resolve, 50));
+  await phone.setLocalTime("2027-01-11T08:00");
+  await phone.advanceBy(MINUTE_MS);
+  expect(phone.readTimer().lastRun.outcome).toBe("ok");
 });

@@ -21,17 +21,6 @@ function buildDialogTasks(taskCount, body = "") {
   );
 }
 
-/** Restarts the process with `timerCount` copies of the stored timer. */
-function storeTimerCopies(timerCount) {
-  const timer = phone.readTimer();
-  const items = Array.from({ length: timerCount }, (_, index) => ({
-    ...timer,
-    id: `timer-${index + 1}`,
-  }));
-  phone.killProcess();
-  phone.store.values.set("timers", JSON.stringify({ formatVersion: 1, items }));
-}
-
 describe("enabling", () => {
   test("a timer without a task saves as disabled", async () => {
     expect(await phone.saveTimer({ tasks: [] })).toMatchObject({
@@ -98,6 +87,17 @@ describe("validation", () => {
     expect((await phone.saveTimer({ name: "  Tea " })).name).toBe("Tea");
   });
 
+  test("a name of invisible characters is refused", async () => {
+    await expect(phone.saveTimer({ name: "\u200b " })).rejects.toThrow(
+      "Give the timer a name"
+    );
+  });
+
+  test("an emoji counts as one character", async () => {
+    const name = "🍵".repeat(60);
+    expect((await phone.saveTimer({ name })).name).toBe(name);
+  });
+
   test("duplicate names are allowed", async () => {
     await phone.saveTimer({ id: "a" });
     await phone.saveTimer({ id: "b" });
@@ -119,7 +119,7 @@ describe("limits", () => {
 
   test("a 401st timer is refused", async () => {
     await phone.saveTimer();
-    storeTimerCopies(MAX_TIMER_COUNT);
+    phone.storeTimerCopies(MAX_TIMER_COUNT);
     await expect(phone.saveTimer({ id: "extra" })).rejects.toThrow(
       "You have 400 timers"
     );
@@ -128,7 +128,7 @@ describe("limits", () => {
   describe("past 1.5 MB", () => {
     beforeEach(async () => {
       await phone.saveTimer({ tasks: largeTasks });
-      storeTimerCopies(36);
+      phone.storeTimerCopies(36);
     });
 
     test("a new timer is refused", async () => {

@@ -19,7 +19,7 @@ export function createDeviceActions(
   dependencies: RecordPlayDependencies
 ): DeviceActions {
   const { platform, dialogQueue } = dependencies;
-  const speaker = createEffectChannel();
+  const audioChannel = createEffectChannel();
 
   return {
     appControl: createAppControlAction(platform),
@@ -27,8 +27,8 @@ export function createDeviceActions(
     dialog: createDialogAction(platform, dialogQueue),
     groupSms: createGroupSmsAction(platform),
     notification: createNotificationAction(platform),
-    recordPlay: createRecordPlayAction(dependencies, speaker),
-    ringtone: createRingtoneAction(platform, speaker),
+    recordPlay: createRecordPlayAction(dependencies, audioChannel),
+    ringtone: createRingtoneAction(platform, audioChannel),
     soundProfile: createSoundProfileAction(platform),
     vibrate: createVibrateAction(platform),
     wallpaper: createWallpaperAction(platform),

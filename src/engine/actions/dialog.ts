@@ -1,4 +1,5 @@
 import type { Platform } from "@/platform/platform";
+import { getNotificationContent } from "@/tasks/message";
 import { presentAlert } from "../alert-presenter";
 import type { DialogQueue } from "../dialog-queue";
 import type { Action } from "./action";
@@ -13,10 +14,7 @@ export function createDialogAction(
   dialogQueue: DialogQueue
 ): Action<"dialog"> {
   return async (params, context) => {
-    const message = {
-      title: params.title || context.timerName,
-      body: params.body,
-    };
+    const message = getNotificationContent(params, context.timerName);
 
     try {
       await dialogQueue.enqueueDialog(params, context);

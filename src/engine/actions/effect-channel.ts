@@ -17,7 +17,7 @@ export type Effect = (
   report: (result: ActionResult) => void
 ) => Promise<void>;
 
-/** One speaker or one motor: a new effect stops the current one and waits for its clean-up. */
+/** An output that one effect uses at a time: a new effect stops the current one and waits for its clean-up. */
 export type EffectChannel = {
   startEffect(signal: AbortSignal, effect: Effect): Promise<ActionResult>;
 };

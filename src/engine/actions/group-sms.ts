@@ -2,6 +2,7 @@ import { TASK_TIMEOUT_MS } from "@/constants/limits";
 import { SECOND_MS } from "@/constants/time";
 import type { Platform } from "@/platform/platform";
 import type { SmsPartResult } from "@/platform/sms";
+import { clampNumber } from "@/utils/numbers";
 import { formatCount } from "@/utils/text";
 import { isPermissionGranted } from "../permission-statuses";
 import { waitWithTimeout } from "../wait";
@@ -44,6 +45,7 @@ export function createGroupSmsAction({
   }
 
   return async ({ recipients, body }, { signal }) => {
+    const deadlineMs = clock.getNowMs() + CONFIRMATION_TIMEOUT_MS;
     if (!(await isPermissionGranted(permissions, "sms")))
       return createPermissionFailure("sms");
     const availability = await sms.getAvailability();
@@ -62,7 +64,11 @@ export function createGroupSmsAction({
     });
     await waitWithTimeout(Promise.all(sends), {
       clock,
-      timeoutMs: CONFIRMATION_TIMEOUT_MS,
+      timeoutMs: clampNumber(
+        deadlineMs - clock.getNowMs(),
+        0,
+        CONFIRMATION_TIMEOUT_MS
+      ),
     });
     return summarizeResults(resultsByNumber);
   };

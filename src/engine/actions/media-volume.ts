@@ -1,4 +1,4 @@
-// These calls run while an effect holds the speaker, so each has a timeout.
+// These calls run while an effect holds the audio channel, so each has a timeout.
 import type { Volume } from "@/platform/device";
 import type { Platform } from "@/platform/platform";
 import { ignoreError } from "@/utils/errors";

@@ -26,7 +26,7 @@ export type RecordPlayDependencies = {
 
 export function createRecordPlayAction(
   { platform, clipLibrary, recorder, dialogQueue }: RecordPlayDependencies,
-  speaker: EffectChannel
+  audioChannel: EffectChannel
 ): Action<"recordPlay"> {
   const playClip: Action<"recordPlay"> = async ({ clipId }, context) => {
     const clip = await clipLibrary.findClip(clipId);
@@ -37,7 +37,7 @@ export function createRecordPlayAction(
       };
     }
 
-    return speaker.startEffect(context.signal, async (signal, report) => {
+    return audioChannel.startEffect(context.signal, async (signal, report) => {
       const isMuted = (await getMediaVolume(platform)).index === 0;
       if (isMuted)
         return report({
@@ -48,7 +48,7 @@ export function createRecordPlayAction(
       await playAudio(platform, {
         uri: clip.fileUri,
         isLooping: false,
-        // The margin ends a playback that a phone call has paused.
+        // The margin ends a playback that stalls without reporting its end.
         maxDurationMs: clip.durationSec * SECOND_MS + TASK_TIMEOUT_MS,
         errorMessage: "The clip couldn’t be played. Record it again.",
         signal,
@@ -72,6 +72,7 @@ export function createRecordPlayAction(
     const { timerName, signal } = context;
     let presentation: AlertPresentation | undefined;
     const clip = await recorder.recordClip({
+      source: "task",
       clipId,
       timerName,
       maxSeconds: recordSeconds,
@@ -83,7 +84,7 @@ export function createRecordPlayAction(
           signal
         );
         // Dialogs share the alert notification, so this hands it back or cancels it.
-        await dialogQueue.updateReminder();
+        await dialogQueue.updateAlertNotification();
         return presentation.visibility === "activity";
       },
     });

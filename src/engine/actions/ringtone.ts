@@ -8,7 +8,7 @@ import { playAudio } from "./play-audio";
 
 export function createRingtoneAction(
   platform: Platform,
-  speaker: EffectChannel
+  audioChannel: EffectChannel
 ): Action<"ringtone"> {
   /** Returns the percentage in force afterwards, since Android may refuse or cap it. */
   async function setMediaVolume(
@@ -28,7 +28,7 @@ export function createRingtoneAction(
   }
 
   return ({ uri, title, volumePct, playSeconds }, context) =>
-    speaker.startEffect(context.signal, async (signal, report) => {
+    audioChannel.startEffect(context.signal, async (signal, report) => {
       const previousVolume = await getMediaVolume(platform);
       try {
         const actualVolumePct = await setMediaVolume(

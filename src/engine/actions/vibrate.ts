@@ -9,7 +9,7 @@ export function createVibrateAction({
   clock,
   device,
 }: Platform): Action<"vibrate"> {
-  const motor = createEffectChannel();
+  const vibrationChannel = createEffectChannel();
 
   return async (params, context) => {
     if (!(await device.hasVibrator())) {
@@ -23,16 +23,19 @@ export function createVibrateAction({
         `${request}. Battery Saver is on and may have muted that.`
       : request;
 
-    return motor.startEffect(context.signal, async (signal, report) => {
-      device.startVibration(createPattern(params));
-      report({ status: "ok", message });
-      await waitForTimeout({
-        clock,
-        timeoutMs: getVibrationLengthMs(params),
-        signal,
-      });
-      if (signal.aborted) device.cancelVibration();
-    });
+    return vibrationChannel.startEffect(
+      context.signal,
+      async (signal, report) => {
+        device.startVibration(createPattern(params));
+        report({ status: "ok", message });
+        await waitForTimeout({
+          clock,
+          timeoutMs: getVibrationLengthMs(params),
+          signal,
+        });
+        if (signal.aborted) device.cancelVibration();
+      }
+    );
   };
 }
 

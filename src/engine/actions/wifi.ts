@@ -1,4 +1,3 @@
-import { ANDROID_10_API_LEVEL } from "@/constants/api-levels";
 import type { Platform } from "@/platform/platform";
 import type { Action } from "./action";
 import { confirmPosted, SHORTCUT_RESULT, STOPPED_RESULT } from "./results";
@@ -13,10 +12,7 @@ export function createWifiAction({
       return { status: "ok", message: `Wi-Fi was already ${state}` };
     }
     if (signal.aborted) return STOPPED_RESULT;
-    if (
-      device.apiLevel < ANDROID_10_API_LEVEL &&
-      (await device.setWifiEnabled(on))
-    ) {
+    if (await device.setWifiEnabled(on)) {
       return { status: "ok", message: `Asked Android to turn Wi-Fi ${state}` };
     }
     return confirmPosted(

@@ -24,8 +24,15 @@ import type { TaskExecutor } from "./task-executor";
  * A stored record that this process does not own was interrupted by a kill.
  */
 export type RunManager = {
-  /** Starts a record that was just stored. Resolves with its final entry. */
-  startRun(timer: Timer, record: RunRecord): Promise<RunLogEntry>;
+  /**
+   * Starts a record that was just stored, and resolves with its final entry. It
+   * is skipped while a run with the same `exclusionKey` is active.
+   */
+  startRun(
+    timer: Timer,
+    record: RunRecord,
+    exclusionKey: string
+  ): Promise<RunLogEntry>;
   /** Takes ownership of each unowned record, and closes it without running a task. */
   recoverRuns(timers: readonly Timer[]): void;
   /** Starts each unowned record. Call `recoverRuns` with the earlier state first. */
@@ -52,7 +59,7 @@ export function createRunManager({
   problemNotifier,
 }: Dependencies): RunManager {
   const ownedRunIds = new Set<string>();
-  const runningTimerIds = new Set<string>();
+  const activeExclusionKeys = new Set<string>();
   const finishedEntries = new Map<string, RunLogEntry>();
   const pendingRuns = createPendingWork();
   const closeJob = createCoalescedJob(timerQueue, saveClosedRuns);
@@ -71,19 +78,20 @@ export function createRunManager({
 
   async function executeRun(
     timer: Timer,
-    record: RunRecord
+    record: RunRecord,
+    exclusionKey: string
   ): Promise<RunLogEntry> {
     let entry = createRunEntry(timer, record);
     runLogger.logEntries([entry]);
     if (record.kind === "missed") return entry;
-    if (runningTimerIds.has(timer.id)) {
+    if (activeExclusionKeys.has(exclusionKey)) {
       return settlePendingResults(entry, {
         status: "skipped",
         message: "The previous run was still going.",
       });
     }
 
-    runningTimerIds.add(timer.id);
+    activeExclusionKeys.add(exclusionKey);
     const context = {
       runId: record.id,
       timerId: timer.id,
@@ -94,7 +102,7 @@ export function createRunManager({
       entry = updateTaskResult(entry, task.id, outcome);
       return runLogger.logEntries([entry]);
     }).reported;
-    runningTimerIds.delete(timer.id);
+    activeExclusionKeys.delete(exclusionKey);
     return entry;
   }
 
@@ -144,9 +152,13 @@ export function createRunManager({
     ]);
   }
 
-  function startRun(timer: Timer, record: RunRecord): Promise<RunLogEntry> {
+  function startRun(
+    timer: Timer,
+    record: RunRecord,
+    exclusionKey: string
+  ): Promise<RunLogEntry> {
     ownedRunIds.add(record.id);
-    return trackRun(executeRun(timer, record).then(finishRun));
+    return trackRun(executeRun(timer, record, exclusionKey).then(finishRun));
   }
 
   return {
@@ -154,7 +166,7 @@ export function createRunManager({
     waitUntilIdle: pendingRuns.waitUntilIdle,
     startNewRuns(timers) {
       for (const { timer, record } of getUnownedRuns(timers))
-        startRun(timer, record);
+        startRun(timer, record, timer.id);
     },
     recoverRuns(timers) {
       const entries = getUnownedRuns(timers).map(({ timer, record }) =>
@@ -170,13 +182,19 @@ function closeRuns(
   timer: Timer,
   finishedEntries: Map<string, RunLogEntry>
 ): Timer {
-  const lastEntry = timer.openRuns
-    .flatMap(({ id }) => finishedEntries.get(id) ?? [])
-    .at(-1);
-  if (!lastEntry) return timer;
+  const closedEntries = timer.openRuns.flatMap(
+    ({ id }) => finishedEntries.get(id) ?? []
+  );
+  if (closedEntries.length === 0) return timer;
+
+  // A miss set `lastRun` when it was recorded, and may close after a later run.
+  const lastEntry = closedEntries.findLast(({ kind }) => kind !== "missed");
   return {
     ...timer,
     openRuns: timer.openRuns.filter(({ id }) => !finishedEntries.has(id)),
-    lastRun: { firedAt: lastEntry.firedAt, outcome: getRunOutcome(lastEntry) },
+    lastRun:
+      lastEntry ?
+        { firedAt: lastEntry.firedAt, outcome: getRunOutcome(lastEntry) }
+      : timer.lastRun,
   };
 }

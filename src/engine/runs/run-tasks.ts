@@ -18,6 +18,15 @@ const TIMEOUT_RESULT: ActionResult = {
   message: `Timeout. The phone didn’t answer within ${TASK_TIMEOUT_MS / SECOND_MS} seconds.`,
 };
 
+type Output = "audio" | "vibration";
+
+/** Within a run, a task waits for the previous one on the same output to end. */
+const OUTPUTS: Partial<Record<TaskType, Output>> = {
+  ringtone: "audio",
+  recordPlay: "audio",
+  vibrate: "vibration",
+};
+
 export type RunContext = Omit<ActionContext, "taskId" | "signal">;
 
 export type RunTasksOptions = {
@@ -41,16 +50,17 @@ export async function runTasks(
   tasks: readonly Task[],
   options: RunTasksOptions
 ): Promise<void> {
-  let audioCompletion: Promise<void> | undefined;
+  const completions: Partial<Record<Output, Promise<void>>> = {};
 
   for (const task of tasks) {
     const signal =
       makesSoundOrVibration(task) ? options.soundSignal : options.runSignal;
-    if (usesAudio(task)) await audioCompletion;
+    const output = OUTPUTS[task.type];
+    if (output) await completions[output];
 
     const { completion, ...outcome } =
       signal.aborted ? STOPPED_RESULT : await runTask(task, signal, options);
-    if (usesAudio(task)) audioCompletion = completion;
+    if (output) completions[output] = completion;
     await options.onResult(task, outcome, completion);
   }
 }
@@ -96,18 +106,18 @@ function callAction<Type extends TaskType>(
 
 /** A recording's timeout counts from its planned end. */
 function getTimeoutMs(task: Task): number {
-  const isRecording =
-    task.type === "recordPlay" && task.params.action === "record";
   return (
-    TASK_TIMEOUT_MS + (isRecording ? task.params.recordSeconds * SECOND_MS : 0)
+    TASK_TIMEOUT_MS +
+    (isRecordTask(task) ? task.params.recordSeconds * SECOND_MS : 0)
   );
 }
 
-function usesAudio({ type }: Task): boolean {
-  return type === "ringtone" || type === "recordPlay";
+function isRecordTask(
+  task: Task
+): task is Task<"recordPlay"> & { params: { action: "record" } } {
+  return task.type === "recordPlay" && task.params.action === "record";
 }
 
 function makesSoundOrVibration(task: Task): boolean {
-  if (task.type === "recordPlay") return task.params.action === "play";
-  return task.type === "ringtone" || task.type === "vibrate";
+  return task.type in OUTPUTS && !isRecordTask(task);
 }

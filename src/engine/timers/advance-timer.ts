@@ -88,18 +88,25 @@ function recordDueTimes(
   const missedCount = getDueTimes(pendingMs).filter(
     (dueTime) => dueTime !== runTime
   ).length;
+  const firstMissedAt = formatTimestamp(pendingMs, timeZone);
   const openRuns: RunRecord[] = [...timer.openRuns];
 
   if (missedCount > 0) {
     openRuns.push({
       kind: "missed",
       id: generateId(),
-      firedAt: formatTimestamp(pendingMs, timeZone),
+      firedAt: firstMissedAt,
       missedCount,
       missedReason: getMissedReason(timer, pendingMs, bootTimeMs),
     });
   }
-  if (runTime === undefined) return { ...timer, openRuns };
+  if (runTime === undefined) {
+    return {
+      ...timer,
+      openRuns,
+      lastRun: { firedAt: firstMissedAt, outcome: "missed" },
+    };
+  }
 
   const firedAt = formatTimestamp(runTime, timeZone);
   openRuns.push({

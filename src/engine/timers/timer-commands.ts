@@ -20,7 +20,7 @@ import {
   removeUnusedWallpapers,
 } from "./wallpaper-files";
 
-/** The user's changes. Each rejects with a `UserFacingError`, and then changes nothing. */
+/** The user's changes. A refusal is a `UserFacingError`. A command that rejects changes nothing. */
 export type TimerCommands = {
   saveTimer(draft: TimerDraft): Promise<Timer>;
   /** Disabling a countdown cancels it. Enabling may reject with `EditRequiredError`. */
@@ -118,6 +118,7 @@ export function createTimerCommands({
           context
         );
         await timers.update((items) => upsertTimer(items, timer));
+        if (tasks.length === 0) taskExecutor.stopTimerRuns(timer.id);
         return timer;
       }),
 
@@ -172,8 +173,16 @@ export function createTimerCommands({
           startedAt,
         };
         await replaceTimer({ ...timer, openRuns: [...timer.openRuns, record] });
+        // A shortcut's task may be tapped while the run that posted it is still active.
+        const exclusionKey = taskId ?? timerId;
         // The object keeps the queue from awaiting the run.
-        return { finalEntry: runManager.startRun({ ...timer, tasks }, record) };
+        return {
+          finalEntry: runManager.startRun(
+            { ...timer, tasks },
+            record,
+            exclusionKey
+          ),
+        };
       });
       return finalEntry;
     },

@@ -1,4 +1,3 @@
-import { ANDROID_14_API_LEVEL } from "@/constants/api-levels";
 import { nativeModule } from "../../../modules/device-actions/src/native-module";
 import type { Apps } from "../apps";
 
@@ -20,8 +19,6 @@ export const apps: Apps = {
   },
   isInstalled: (packageName) => nativeModule.isAppLaunchable(packageName),
   openApp: (packageName) => nativeModule.openApp(packageName),
-  async killBackgroundProcesses(packageName) {
-    if (nativeModule.apiLevel >= ANDROID_14_API_LEVEL) return;
-    await nativeModule.killBackgroundProcesses(packageName);
-  },
+  killBackgroundProcesses: (packageName) =>
+    nativeModule.killBackgroundProcesses(packageName),
 };

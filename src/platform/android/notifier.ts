@@ -3,6 +3,7 @@ import {
   AndroidImportance,
   AndroidNotificationPriority,
   clearLastNotificationResponse,
+  dismissNotificationAsync,
   getLastNotificationResponse,
   getPermissionsAsync,
   getPresentedNotificationsAsync,
@@ -107,6 +108,7 @@ export function createNotifier(): Notifier {
       const notifications = await getPresentedNotificationsAsync();
       return notifications.some(({ request }) => request.identifier === id);
     },
+    dismiss: dismissNotificationAsync,
     onTap(listener) {
       function reportTap() {
         const target = consumeTapTarget();

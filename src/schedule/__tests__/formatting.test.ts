@@ -96,9 +96,9 @@ test("the months that a late day skips are named", () => {
 });
 
 test.each([
-  ["00:00", "12:00 AM"],
-  ["12:00", "12:00 PM"],
-  ["20:05", "8:05 PM"],
+  ["00:00", "12:00\u00a0AM"],
+  ["12:00", "12:00\u00a0PM"],
+  ["20:05", "8:05\u00a0PM"],
 ])("%s reads %s on a 12-hour clock", (time, expectedText) => {
   expect(formatLocalTime(parseIsoTime(time), false)).toBe(expectedText);
 });

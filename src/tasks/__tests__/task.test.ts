@@ -1,5 +1,5 @@
 import { buildTask } from "@test/support/builders";
-import { mergeRecipients } from "../group-sms";
+import { mergeRecipients, parseTypedRecipients } from "../group-sms";
 import { normalizePhoneNumber } from "../phone-number";
 import { formatTaskSummary, TASK_TYPES, validateTask } from "../task";
 
@@ -77,6 +77,15 @@ describe("phone numbers", () => {
       ).toContain(`“${number}”`);
     }
   );
+
+  test.each([
+    ["+49 151 12345678", 1],
+    ["202 555 0101; 202 555 0102,", 2],
+    ["2025550104 2025550105", 2],
+    ["+1 202 555 0101 +1 202 555 0102", 2],
+  ])("%p holds %i number(s)", (text, expectedCount) => {
+    expect(parseTypedRecipients(text)).toHaveLength(expectedCount);
+  });
 
   test("duplicates merge, keeping the name", () => {
     expect(

@@ -86,3 +86,21 @@ test("without the permission, nothing is submitted", async () => {
   });
   expect(phone.sms.submittedMessages).toEqual([]);
 });
+
+test("a submission that throws counts as failed for that number", async () => {
+  jest
+    .spyOn(phone.sms, "sendMessage")
+    .mockRejectedValueOnce(new Error("invalid destination"));
+  expect((await sendGroupText()).message).toBe(
+    "Sent to 2 of 3. Failed: +12025550101."
+  );
+});
+
+test("unconfirmed numbers are still listed after a slow start", async () => {
+  phone.sms.getAvailability = () =>
+    new Promise((resolve) =>
+      phone.clock.setTimeout(() => resolve("available"), 5000)
+    );
+  phone.sms.getPartResult = () => new Promise(() => {});
+  expect((await sendGroupText()).message).toContain("Not confirmed");
+});

@@ -1,5 +1,5 @@
 import { buildTask } from "@test/support/builders";
-import { fireTask } from "@test/support/fire-tasks";
+import { fireTask, fireTasks } from "@test/support/fire-tasks";
 import { createTestPhone } from "@test/support/test-phone";
 
 let phone;
@@ -9,6 +9,23 @@ beforeEach(() => {
     { packageName: "org.example.radio", label: "Radio" },
   ];
 });
+
+async function tapShortcut() {
+  phone.tapNotification(phone.getNotifications("shortcuts")[0]);
+  await phone.settle();
+}
+
+test.each(["brightness", "wallpaper"])(
+  "a %s that Android refuses is failed",
+  async (type) => {
+    phone.files.cachedUris.add(buildTask("wallpaper").params.imageUri);
+    phone.device.ignoresChanges = true;
+    expect(await fireTask(phone, buildTask(type))).toMatchObject({
+      status: "failed",
+      message: expect.stringMatching(/^Android didn’t/),
+    });
+  }
+);
 
 describe("notification", () => {
   test("without a title takes the timer's name", async () => {
@@ -65,10 +82,13 @@ describe("Wi-Fi", () => {
     expect(phone.device.isWifiOn).toBe(false);
   });
 
-  test("is skipped from Android 10, with a shortcut to the panel", async () => {
+  test("is skipped from Android 10", async () => {
     expect(await fireTask(phone, wifiOff)).toMatchObject({ status: "skipped" });
-    phone.tapNotification(phone.getNotifications("shortcuts")[0]);
-    await phone.settle();
+  });
+
+  test("posts a shortcut that opens the panel", async () => {
+    await fireTask(phone, wifiOff);
+    await tapShortcut();
     expect(phone.device.wifiPanelOpenCount).toBe(1);
   });
 
@@ -89,14 +109,21 @@ describe("app", () => {
     expect(phone.apps.openedPackageNames).toEqual(["org.example.radio"]);
   });
 
-  test("is skipped without it, with a shortcut that opens the app", async () => {
+  test("is skipped without the overlay permission", async () => {
     phone.setPermission("overlay", "denied");
     expect(await fireTask(phone, buildTask("appControl"))).toMatchObject({
       status: "skipped",
       missingPermission: "overlay",
     });
-    phone.tapNotification(phone.getNotifications("shortcuts")[0]);
-    await phone.settle();
+  });
+
+  test("opens from its shortcut while the run that posted it is still active", async () => {
+    phone.setPermission("overlay", "denied");
+    phone.sms.getPartResult = () => new Promise(() => {});
+    await fireTasks(phone, [buildTask("appControl"), buildTask("groupSms")], {
+      elapsedMs: 3000,
+    });
+    await tapShortcut();
     expect(phone.apps.openedPackageNames).toEqual(["org.example.radio"]);
   });
 

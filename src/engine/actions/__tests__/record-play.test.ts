@@ -16,7 +16,8 @@ beforeEach(async () => {
   const { signal } = new AbortController();
   phone.openApp().engine.recordClip({
     clipId: "clip-1",
-    timerName: null,
+    source: "editor",
+    timerName: "Morning",
     maxSeconds: 3,
     signal,
   });
@@ -132,4 +133,10 @@ describe("record", () => {
       expect(phone.readClips()).toMatchObject([{ durationSec: 10 }]);
     });
   });
+});
+
+test("deleting a timer leaves its clip in place", async () => {
+  await phone.saveTimer({ tasks: [playTask] });
+  await phone.getEngine().deleteTimer(TIMER_ID);
+  expect(await phone.files.exists(phone.readClips()[0].fileUri)).toBe(true);
 });

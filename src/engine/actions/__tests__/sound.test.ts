@@ -107,6 +107,17 @@ describe("vibrate", () => {
     ]);
   });
 
+  test("waits for the run's previous vibration to end", async () => {
+    await fireTasks(phone, [
+      buildTask("vibrate"),
+      buildTask("vibrate", { count: 1 }, "task-second"),
+    ]);
+    expect(phone.device).toMatchObject({
+      vibrationCancelCount: 0,
+      vibrationPatterns: { length: 2 },
+    });
+  });
+
   test("names Battery Saver when it is on", async () => {
     phone.device.isBatterySaverEnabled = true;
     expect((await fireTask(phone, buildTask("vibrate"))).message).toContain(

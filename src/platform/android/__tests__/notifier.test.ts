@@ -9,6 +9,7 @@ jest.mock("expo-notifications", () => ({
   AndroidNotificationPriority: { HIGH: "high" },
   addNotificationResponseReceivedListener: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
+  dismissNotificationAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
   getPermissionsAsync: jest.fn(),
   getPresentedNotificationsAsync: jest.fn(),
@@ -42,6 +43,14 @@ test.each([
     expect(await createNotifier().isShown(id)).toBe(expected);
   }
 );
+
+test("dismiss removes the notification with that identifier", async () => {
+  await createNotifier().dismiss("problem-1");
+
+  expect(Notifications.dismissNotificationAsync).toHaveBeenCalledWith(
+    "problem-1"
+  );
+});
 
 describe("posting", () => {
   const postReminder = () => createNotifier().post("Stand up", "", "reminders");
