@@ -89,7 +89,13 @@ function Summary({ missingNames }: { missingNames: PermissionName[] }) {
       />
     );
   }
-  return <Notice tone="accent" {...describeMissingPermissions(missingNames)} />;
+  const message = `Some tasks can’t run without ${missingNames.length === 1 ? "it" : "them"}.`;
+  return (
+    <Notice
+      tone="accent"
+      {...describeMissingPermissions(missingNames, message)}
+    />
+  );
 }
 
 function RestrictedSettingsNotice() {

@@ -141,7 +141,7 @@ export function formatTimeUntil(epochMs: number, context: TimeContext): string {
   if (remainingMs <= 0) return "now";
   if (remainingMs < MINUTE_MS) return "in under a minute";
   if (remainingMs < DAY_MS) {
-    return `in ${formatDuration(Math.floor(remainingMs / MINUTE_MS) * 60)}`;
+    return `in ${formatDuration(Math.ceil(remainingMs / MINUTE_MS) * 60)}`;
   }
 
   const dayCount = Math.max(1, countDaysUntil(epochMs, context));

@@ -1,9 +1,6 @@
-import {
-  PERMISSION_LABELS,
-  type PermissionName,
-} from "@/constants/permissions";
+import type { PermissionName } from "@/constants/permissions";
 import type { PermissionStatus } from "@/platform/permissions";
-import { formatCount, formatList } from "@/utils/text";
+import { formatCount } from "@/utils/text";
 
 type PermissionText = {
   icon: string;
@@ -73,15 +70,17 @@ export const PERMISSION_TEXTS: Record<PermissionName, PermissionText> = {
   },
 };
 
-/** The notice for one or more `missingNames`, on the list and on the Permissions screen. */
-export function describeMissingPermissions(missingNames: PermissionName[]) {
-  const labels = missingNames.map((name) => `“${PERMISSION_LABELS[name]}”`);
+/** Returns the notice for `missingNames`. Missing exact alarms replace `message`. */
+export function describeMissingPermissions(
+  missingNames: PermissionName[],
+  message: string
+) {
   return {
     title: `${formatCount(missingNames.length, "permission is", "permissions are")} missing`,
     message:
       missingNames.includes("exactAlarms") ?
         PERMISSION_TEXTS.exactAlarms.request
-      : `Some tasks can’t run without ${formatList(labels, 2)}.`,
+      : message,
   };
 }
 

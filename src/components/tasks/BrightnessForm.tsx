@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import Svg, { Circle, Line } from "react-native-svg";
 import { useColors } from "@/hooks/use-theme";
 import {
@@ -34,7 +34,9 @@ export function BrightnessForm({
   return (
     <>
       <PreviewCard type="brightness">
-        <Sun level={level} />
+        <View style={styles.sun}>
+          <Sun level={level} />
+        </View>
       </PreviewCard>
       <Field
         hint={
@@ -69,13 +71,7 @@ function Sun({ level }: BrightnessParams) {
   const color = useColors().success;
 
   return (
-    <Svg
-      aria-hidden
-      width={112}
-      height={112}
-      viewBox="-50 -50 100 100"
-      style={styles.sun}
-    >
+    <Svg aria-hidden width={112} height={112} viewBox="-50 -50 100 100">
       <Circle r={17} fill={color} />
       {Array.from({ length: RAY_COUNT }, (_, index) => {
         const fraction =

@@ -1,7 +1,9 @@
 import { StyleSheet, View } from "react-native";
+import { PERMISSION_LABELS } from "@/constants/permissions";
 import { SPACING } from "@/constants/theme";
 import { useMissingRequiredPermissions } from "@/context/engine-state";
 import { useAppNavigation } from "@/hooks/use-app-navigation";
+import { formatList } from "@/utils/text";
 import { DamageNotice } from "../DamageNotice";
 import { Icon } from "../Icon";
 import { Notice } from "../Notice";
@@ -24,6 +26,7 @@ function PermissionBanner() {
   const navigation = useAppNavigation();
   const missingNames = useMissingRequiredPermissions();
   if (missingNames.length === 0) return null;
+  const labels = missingNames.map((name) => PERMISSION_LABELS[name]);
 
   return (
     <Touchable
@@ -32,7 +35,7 @@ function PermissionBanner() {
     >
       <Notice
         tone="accent"
-        {...describeMissingPermissions(missingNames)}
+        {...describeMissingPermissions(missingNames, formatList(labels, 2))}
         trailing={<Icon name="chevron-right" size={14} color="accent" />}
       />
     </Touchable>
