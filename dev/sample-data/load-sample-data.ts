@@ -42,7 +42,11 @@ export async function loadSampleData(): Promise<void> {
     clock.setNowMs(endMs);
   }
 
-  for (const timer of SAMPLE_TIMERS) await engine.saveTimer(timer);
+  // The list shows the newest timer first.
+  for (const timer of [...SAMPLE_TIMERS, SAMPLE_COUNTDOWN].reverse()) {
+    await engine.saveTimer(timer);
+  }
+  await engine.setTimerEnabled(SAMPLE_COUNTDOWN.id, false);
   await engine.setTimerEnabled(PLANTS_TIMER_ID, false);
 
   // The phone is off on the first day, and may not send texts on the third.
@@ -52,7 +56,7 @@ export async function loadSampleData(): Promise<void> {
   await fireAlarmsUntil(nowMs - DAY_MS);
   phone.setPermission("sms", "denied");
   await fireAlarmsUntil(nowMs);
-  await engine.saveTimer(SAMPLE_COUNTDOWN);
+  await engine.setTimerEnabled(SAMPLE_COUNTDOWN.id, true);
 
   writePermissionStatuses(phone.permissions.statuses);
   phone.powerOff();

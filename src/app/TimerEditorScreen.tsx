@@ -61,7 +61,7 @@ export function TimerEditorScreen({
   const [rejectedSaveCount, setRejectedSaveCount] = useState(0);
   const showsErrors = rejectedSaveCount > 0;
 
-  useScrollToNewItem(listRef, tasks.length);
+  useScrollToNewItem(listRef, tasks.length, "end");
 
   return (
     <Screen

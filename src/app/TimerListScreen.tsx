@@ -47,7 +47,11 @@ export function TimerListScreen({ navigation }: ScreenProps<"TimerList">) {
   const hasTimers = timerIds.length > 0;
 
   const listRef = useRef<FlatList<string>>(null);
-  useScrollToNewItem(listRef, status === "ready" ? timerIds.length : null);
+  useScrollToNewItem(
+    listRef,
+    status === "ready" ? timerIds.length : null,
+    "start"
+  );
 
   // This screen is always mounted, so it answers a tap on a problem notification.
   const isRunLogRequested = useIsRunLogRequested();

@@ -35,8 +35,9 @@ export function useTimerSelection<Value>(
   );
 }
 
+/** Newest first. The order does not depend on fire times, so a toggle moves no row. */
 export const useTimerIds = () =>
-  useTimerSelection((timers) => timers.map(({ id }) => id));
+  useTimerSelection((timers) => timers.map(({ id }) => id).reverse());
 export const useTimer = (timerId: string | undefined) =>
   useTimerSelection((timers) => timers.find(({ id }) => id === timerId));
 

@@ -222,3 +222,10 @@ test("at 400 timers, New timer states the limit instead of opening the editor", 
   await press("New timer");
   expect(screen.getByText(/^You have 400 timers/)).toBeOnTheScreen();
 });
+
+test("the newest timer is listed first", async () => {
+  await phone.saveTimer();
+  await phone.saveTimer({ id: "timer-2", name: "Evening" });
+  await renderApp(phone);
+  expect(screen.getAllByRole("switch")[0]).toHaveAccessibleName("Evening");
+});
