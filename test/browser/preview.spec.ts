@@ -121,7 +121,9 @@ test("a double tap on OK answers only one of two dialogs", async ({
   await app.fill("Title", "Second");
   await app.tap("Done", "Save", "More actions", "Run now");
   await expect(app.getText("1 of 2")).toBeVisible();
-  await page.getByRole("button", { name: "OK" }).dblclick({ delay: 20 });
+  // On a paused clock, the result does not depend on the machine's speed.
+  await page.clock.pauseAt("2027-01-08T07:30:00+01:00");
+  await page.getByRole("button", { name: "OK" }).dblclick();
   await expect(page.getByRole("alertdialog")).toContainText("Second");
 });
 
