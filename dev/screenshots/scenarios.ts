@@ -9,84 +9,91 @@ const LONGEST_BODY =
     .slice(0, 1000);
 
 export const SCENARIOS: Record<string, (session: Session) => Promise<void>> = {
-  async list({ page, open, tap, fill, capture, scrollTo }) {
-    await open();
-    await capture("empty");
-    await tap("Run log");
-    await capture("empty-log");
-    await open("sampleData");
+  async list({
+    page,
+    openPreview,
+    tapControls,
+    fillField,
+    captureScreen,
+    scrollToText,
+  }) {
+    await openPreview();
+    await captureScreen("empty");
+    await tapControls("Run log");
+    await captureScreen("empty-log");
+    await openPreview("sampleData");
     await page.clock.fastForward("01:17");
-    await capture("timers");
-    await tap("Tea");
-    await capture("countdown");
-    await tap("Cancel", "Run log");
-    await capture("run-log");
-    await tap("Back", "Permissions");
-    await capture("permissions");
-    await scrollTo("Nothing leaves");
-    await capture("permissions-end");
-    await tap("Back");
+    await captureScreen("timers");
+    await tapControls("Tea");
+    await captureScreen("countdown");
+    await tapControls("Cancel", "Run log");
+    await captureScreen("run-log");
+    await tapControls("Back", "Permissions");
+    await captureScreen("permissions");
+    await scrollToText("Nothing leaves");
+    await captureScreen("permissions-end");
+    await tapControls("Back");
     await page.getByLabel("More actions").nth(1).click();
-    await capture("menu");
-    await tap("Pause until…");
-    await fill("Select date", "2027-01-25");
-    await tap("OK");
-    await capture("paused");
+    await captureScreen("menu");
+    await tapControls("Pause until…");
+    await fillField("Select date", "2027-01-25");
+    await tapControls("OK");
+    await captureScreen("paused");
     await page.getByLabel("More actions").nth(1).click();
-    await tap("Delete");
-    await capture("delete");
-    await tap("Cancel");
+    await tapControls("Delete");
+    await captureScreen("delete");
+    await tapControls("Cancel");
     await page.clock.fastForward("41:00");
-    await capture("dialog");
-    await tap("OK");
-    await capture("after-run");
+    await captureScreen("dialog");
+    await tapControls("OK");
+    await captureScreen("after-run");
   },
 
-  async editor({ open, tap, capture, scrollTo }) {
-    await open("sampleData");
-    await tap("3 tasks");
-    await capture("weekly");
-    await scrollTo("Add task");
-    await capture("tasks");
-    await tap("Task actions");
-    await capture("task-menu");
-    await tap("Delete");
-    await capture("undo");
-    await tap("Back");
-    await capture("discard");
-    await tap("Discard", "New timer", "Once");
-    await capture("once");
-    await tap("Every N days", "Repeat during the day");
-    await capture("every-n-days");
-    await tap("Countdown");
-    await capture("countdown");
-    await tap("Yearly by month", "Save");
-    await capture("invalid");
-    await tap("Every month", "31");
-    await scrollTo("skips");
-    await capture("month-days");
-    await tap("Weeks", "Last", "Friday");
-    await capture("month-weeks");
-    await tap("Add task");
-    await capture("task-picker");
+  async editor({ openPreview, tapControls, captureScreen, scrollToText }) {
+    await openPreview("sampleData");
+    await tapControls("3 tasks");
+    await captureScreen("weekly");
+    await scrollToText("Add task");
+    await captureScreen("tasks");
+    await tapControls("Task actions");
+    await captureScreen("task-menu");
+    await tapControls("Delete");
+    await captureScreen("undo");
+    await tapControls("Back");
+    await captureScreen("discard");
+    await tapControls("Discard", "New timer", "Once");
+    await captureScreen("once");
+    await tapControls("Every N days", "Repeat during the day");
+    await captureScreen("every-n-days");
+    await tapControls("Countdown");
+    await captureScreen("countdown");
+    await tapControls("Yearly by month", "Save");
+    await captureScreen("invalid");
+    await tapControls("Every month", "31");
+    await scrollToText("skips");
+    await captureScreen("month-days");
+    await tapControls("Weeks", "Last", "Friday");
+    await captureScreen("month-weeks");
+    await tapControls("Add task");
+    await captureScreen("task-picker");
   },
 
-  async tasks({ open, tap, fill, capture }) {
-    await open();
-    await tap("Create");
-    await fill("Name", "Morning medication");
-    await tap("Add task", "Dialog");
-    await fill("Title", "Time for your tablets");
-    await fill(
+  async tasks({ openPreview, tapControls, fillField, captureScreen }) {
+    await openPreview();
+    await tapControls("Create");
+    await fillField("Name", "Morning medication");
+    await tapControls("Add task", "Dialog");
+    await fillField("Title", "Time for your tablets");
+    await fillField(
       "Message",
       "One white and one yellow, with a full glass of water. Eat something first."
     );
-    await capture("dialog");
-    await tap("Done", "Add task", "Notification");
-    await fill("Title", "Stand up");
-    await fill("Message", "Stretch for a minute.");
-    await capture("notification");
-    await tap(
+    await captureScreen("dialog");
+    await tapControls("Done", "Add task", "Notification");
+    await fillField("Title", "Stand up");
+    await fillField("Message", "Stretch for a minute.");
+    await captureScreen("notification");
+    await tapControls(
       "Done",
       "Add task",
       "Group text",
@@ -94,18 +101,18 @@ export const SCENARIOS: Record<string, (session: Session) => Promise<void>> = {
       "Ana Almeida",
       "Ben Dubois"
     );
-    await capture("contacts");
-    await fill("Search contacts", "xyz");
-    await capture("no-match");
-    await tap("Done");
-    await fill("Message", "Home safe. Sleep well, all of you!");
-    await fill("Phone number", "(202) 555-0199");
-    await tap("Add number");
-    await fill("Phone number", "call me");
-    await tap("Add number");
-    await capture("group-text");
-    await fill("Phone number", "");
-    await tap(
+    await captureScreen("contacts");
+    await fillField("Search contacts", "xyz");
+    await captureScreen("no-match");
+    await tapControls("Done");
+    await fillField("Message", "Home safe. Sleep well, all of you!");
+    await fillField("Phone number", "(202) 555-0199");
+    await tapControls("Add number");
+    await fillField("Phone number", "call me");
+    await tapControls("Add number");
+    await captureScreen("group-text");
+    await fillField("Phone number", "");
+    await tapControls(
       "Done",
       "Add task",
       "Ringtone",
@@ -113,7 +120,7 @@ export const SCENARIOS: Record<string, (session: Session) => Promise<void>> = {
       "Daybreak",
       "Test"
     );
-    await capture("ringtone");
+    await captureScreen("ringtone");
     for (const name of [
       "Vibrate",
       "Sound profile",
@@ -121,37 +128,81 @@ export const SCENARIOS: Record<string, (session: Session) => Promise<void>> = {
       "Wi-Fi",
       "Recording",
     ]) {
-      await tap("Done", "Add task", name);
-      await capture(name.toLowerCase().replace(" ", "-"));
+      await tapControls("Done", "Add task", name);
+      await captureScreen(name.toLowerCase().replace(" ", "-"));
     }
-    await tap("Record");
-    await capture("recorder");
-    await tap("Stop", "Record a clip");
-    await capture("record-task");
-    await tap("Test");
-    await capture("recording-screen");
-    await tap("Stop", "Done", "Add task", "Wallpaper");
-    await capture("no-wallpaper");
-    await tap("Choose an image", "Sunrise", "Both");
-    await capture("wallpaper");
-    await tap("Done", "Add task", "App", "Choose an app");
-    await capture("apps");
-    await tap("Calendar", "Close");
-    await capture("app");
+    await tapControls("Record");
+    await captureScreen("recorder");
+    await tapControls("Stop", "Record a clip");
+    await captureScreen("record-task");
+    await tapControls("Test");
+    await captureScreen("recording-screen");
+    await tapControls("Stop", "Done", "Add task", "Wallpaper");
+    await captureScreen("no-wallpaper");
+    await tapControls("Choose an image", "Sunrise", "Both");
+    await captureScreen("wallpaper");
+    await tapControls("Done", "Add task", "App", "Choose an app");
+    await captureScreen("apps");
+    await tapControls("Calendar", "Close");
+    await captureScreen("app");
   },
 
-  async limits({ page, open, tap, fill, capture, setStoredValue }) {
-    await open();
-    await tap("Create");
-    await fill("Name", LONGEST_NAME);
-    await tap("Add task", "Dialog");
-    await fill("Title", LONGEST_NAME);
-    await fill("Message", LONGEST_BODY);
-    await capture("longest-editor");
-    await tap("Test");
-    await capture("longest-dialog");
-    await tap("OK", "Done", "Save");
-    await capture("longest-name");
+  async states({
+    page,
+    openPreview,
+    tapControls,
+    fillField,
+    captureScreen,
+    scrollToText,
+  }) {
+    await openPreview("sampleData");
+    await tapControls("Cancel");
+    await captureScreen("cancelled-countdown");
+    await page.getByText("Water the plants").click();
+    await scrollToText("Disabled until");
+    await captureScreen("disabled-preview");
+    await tapControls("Repeat during the day", "8 h", "Count");
+    await scrollToText("In total");
+    await captureScreen("repeat-error");
+    await tapControls("Countdown");
+    await fillField("Minutes", "4.5");
+    await captureScreen("duration-error");
+    await tapControls("Add task", "Recording", "Record", "Stop", "Delete clip");
+    await captureScreen("delete-clip");
+    await tapControls("Delete");
+    await captureScreen("deleted-clip");
+    await openPreview();
+    await page.getByLabel("More actions").first().click();
+    await tapControls("Run now");
+    await page.getByRole("alertdialog").waitFor();
+    await page.clock.fastForward("42:00");
+    await captureScreen("repeated-dialog");
+    await tapControls("OK");
+    // The log formats times while it renders, so this makes it throw.
+    await page.evaluate("Date.prototype.toISOString = null");
+    await tapControls("Run log");
+    await captureScreen("error-boundary");
+  },
+
+  async limits({
+    page,
+    openPreview,
+    tapControls,
+    fillField,
+    captureScreen,
+    setStoredValue,
+  }) {
+    await openPreview();
+    await tapControls("Create");
+    await fillField("Name", LONGEST_NAME);
+    await tapControls("Add task", "Dialog");
+    await fillField("Title", LONGEST_NAME);
+    await fillField("Message", LONGEST_BODY);
+    await captureScreen("longest-editor");
+    await tapControls("Test");
+    await captureScreen("longest-dialog");
+    await tapControls("OK", "Done", "Save");
+    await captureScreen("longest-name");
 
     const stored = JSON.parse(
       await page.evaluate(() => localStorage.getItem("timers") ?? "")
@@ -162,42 +213,48 @@ export const SCENARIOS: Record<string, (session: Session) => Promise<void>> = {
       name: `Timer ${index + 1}`,
     }));
     await setStoredValue("timers", { ...stored, items });
-    await open();
-    await tap("New timer");
-    await capture("400-timers");
+    await openPreview();
+    await tapControls("New timer");
+    await captureScreen("400-timers");
   },
 
-  async faults({ page, open, tap, capture, setStoredValue }) {
-    await open("sampleData");
+  async faults({
+    page,
+    openPreview,
+    tapControls,
+    captureScreen,
+    setStoredValue,
+  }) {
+    await openPreview("sampleData");
     await setStoredValue(
       "permissions",
       Object.fromEntries(PERMISSION_NAMES.map((name) => [name, "denied"]))
     );
     await setStoredValue("runLog", "damaged");
-    await open();
+    await openPreview();
     await page.clock.fastForward("00:10");
-    await capture("denied-list");
-    await tap("Permissions");
-    await capture("denied-permissions");
-    await tap(
+    await captureScreen("denied-list");
+    await tapControls("Permissions");
+    await captureScreen("denied-permissions");
+    await tapControls(
       "Back",
       "3 tasks",
       "Add task",
       "Group text",
       "Choose from contacts"
     );
-    await capture("denied-contacts");
-    await tap("Back", "Done");
-    await capture("invalid-task");
-    await tap("Back", "Brightness", "Test");
-    await capture("failed-test");
+    await captureScreen("denied-contacts");
+    await tapControls("Back", "Done");
+    await captureScreen("invalid-task");
+    await tapControls("Back", "Brightness", "Test");
+    await captureScreen("failed-test");
     await page.evaluate("Storage.prototype.setItem = null");
-    await tap("Done", "Save");
-    await capture("write-error");
-    await open();
+    await tapControls("Done", "Save");
+    await captureScreen("write-error");
+    await openPreview();
     await setStoredValue("timers", { formatVersion: 2 });
-    await open();
+    await openPreview();
     await page.clock.fastForward("00:10");
-    await capture("read-error");
+    await captureScreen("read-error");
   },
 };

@@ -18,17 +18,17 @@ export async function createSession(
   return {
     ...createPageActions(page),
     page,
-    async open(query = "") {
+    async openPreview(query = "") {
       await page.goto(`${url}&${query}`);
       await page.getByText("Timers", { exact: true }).waitFor();
     },
-    async capture(name: string) {
+    async captureScreen(name: string) {
       await page.waitForTimeout(ANIMATION_DURATION_MS);
       await page.screenshot({
         path: `${pathPrefix}-${String(++screenshotCount).padStart(2, "0")}-${name}.png`,
       });
     },
-    scrollTo: (text: string) =>
+    scrollToText: (text: string) =>
       page
         .getByText(text)
         .filter({ visible: true })

@@ -24,9 +24,7 @@ export function RootNavigator() {
         colors: { ...DefaultTheme.colors, background },
       }}
     >
-      <Stack.Navigator
-        screenOptions={{ headerShown: false, title: "On the Dot" }}
-      >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="TimerList" component={TimerListScreen} />
         <Stack.Screen name="TimerEditor" component={TimerEditorScreen} />
         <Stack.Screen name="TaskPicker" component={TaskPickerScreen} />

@@ -26,7 +26,7 @@ export function createTextSchema(maxLength: number) {
     v.string(),
     v.trim(),
     v.check(
-      (text) => text.length <= maxLength || countCharacters(text) <= maxLength,
+      (text) => countCharacters(text) <= maxLength,
       `Shorten this to ${maxLength} characters.`
     )
   );

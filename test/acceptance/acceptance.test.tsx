@@ -8,7 +8,7 @@ import {
   getTimerRow,
   openNewTimer,
   pickValue,
-  press,
+  pressControls,
   renderApp,
   runAndSettle,
   typeText,
@@ -28,22 +28,22 @@ test("1. a fresh install shows No timers yet and Create", async () => {
 
 test("2. a Once timer posts its notification, logs ok and disables itself", async () => {
   await openNewTimer(phone);
-  await press("Once");
+  await pressControls("Once");
   await pickValue(phone, "Time", "07:20");
   await addMessageTask("Notification", "Stand up");
-  await press("Save");
+  await pressControls("Save");
   await advanceTo(phone, "2027-01-08T07:20");
 
   expect(phone.notifier.notifications).toMatchObject([{ title: "Stand up" }]);
   expect(getTimerRow()).toHaveTextContent(/Disabled/);
-  await press("Run log");
+  await pressControls("Run log");
   expect(screen.getByLabelText("Notification, ok: Posted")).toBeOnTheScreen();
 });
 
 test("3. on a Saturday, Mon–Fri 08:00 previews next Monday to Friday", async () => {
   phone = createTestPhone({ now: "2027-01-09T12:00" });
   await openNewTimer(phone);
-  await press("Weekly", "Saturday", "Sunday");
+  await pressControls("Weekly", "Saturday", "Sunday");
   await pickValue(phone, "Time", "08:00");
   expect(getPreviewTimes()).toEqual([
     "Mon 11 Jan 08:00",
@@ -57,7 +57,7 @@ test("3. on a Saturday, Mon–Fri 08:00 previews next Monday to Friday", async (
 test("4. every 3 days from today, after 08:00, fires first in 3 days", async () => {
   phone = createTestPhone({ now: "2027-01-08T09:00" });
   await openNewTimer(phone);
-  await press("Every N days");
+  await pressControls("Every N days");
   await typeText("Every (days)", "3");
   await pickValue(phone, "Time", "08:00");
   expect(getPreviewTimes()[0]).toBe("Mon 11 Jan 08:00");
@@ -65,7 +65,7 @@ test("4. every 3 days from today, after 08:00, fires first in 3 days", async () 
 
 test("5. 31 April previews No upcoming times and cannot be saved", async () => {
   await openNewTimer(phone);
-  await press("Yearly by month", "April", "31", "Save");
+  await pressControls("Yearly by month", "April", "31", "Save");
   expect(screen.getByText("No upcoming times")).toBeOnTheScreen();
   expect(screen.getByRole("alert")).toHaveTextContent(
     /None of these months has that day/
@@ -75,7 +75,13 @@ test("5. 31 April previews No upcoming times and cannot be saved", async () => {
 
 test("6. the last Friday of every month previews each final Friday", async () => {
   await openNewTimer(phone);
-  await press("Yearly by month", "Every month", "Weeks", "Last", "Friday");
+  await pressControls(
+    "Yearly by month",
+    "Every month",
+    "Weeks",
+    "Last",
+    "Friday"
+  );
   expect(getPreviewTimes()).toEqual([
     "Fri 29 Jan 08:00",
     "Fri 26 Feb 08:00",
@@ -88,7 +94,7 @@ test("6. the last Friday of every month previews each final Friday", async () =>
 test("7. every 30 minutes from 09:00 to 11:00 previews 5 times a day", async () => {
   await openNewTimer(phone);
   await pickValue(phone, "Time", "09:00");
-  await press("Repeat during the day");
+  await pressControls("Repeat during the day");
   await typeText("Every (min)", "30");
   await pickValue(phone, "Until", "11:00");
   expect(getPreviewTimes()).toEqual([
@@ -103,14 +109,14 @@ test("7. every 30 minutes from 09:00 to 11:00 previews 5 times a day", async () 
 
 test("8. a 10-second countdown counts down and vibrates three times at zero", async () => {
   await openNewTimer(phone);
-  await press("Countdown");
+  await pressControls("Countdown");
   await typeText("Minutes", "0");
   await typeText("Seconds", "10");
-  await press("Add task", "Vibrate");
+  await pressControls("Add task", "Vibrate");
   await typeText("Count (times)", "3");
   await typeText("Duration (ms)", "200");
   await typeText("Interval (ms)", "300");
-  await press("Done", "Save");
+  await pressControls("Done", "Save");
 
   expect(screen.getByText("00:10")).toBeOnTheScreen();
   await advanceBy(phone, 9000);
@@ -125,16 +131,16 @@ test("8. a 10-second countdown counts down and vibrates three times at zero", as
 test("9. a group text without permission fails, and the later dialog still shows", async () => {
   phone.setPermission("sms", "denied");
   await openNewTimer(phone);
-  await press("Add task", "Group text");
+  await pressControls("Add task", "Group text");
   await typeText("Phone number", "202 555 0101, 202 555 0102");
   await typeText("Message", "Good morning");
-  await press("Done");
+  await pressControls("Done");
   await addMessageTask("Dialog", "Still here");
-  await press("Save");
+  await pressControls("Save");
   await advanceTo(phone, "2027-01-08T08:00");
 
   expect(screen.getByText("Still here")).toBeOnTheScreen();
-  await press("OK", "Run log");
+  await pressControls("OK", "Run log");
   expect(
     screen.getByLabelText(
       "Group text, failed: Permission to send texts is off."
@@ -161,7 +167,7 @@ test("11. a deleted timer leaves the list and does not fire", async () => {
   await phone.saveTimer();
   await renderApp(phone);
   await runAndSettle(() => fireEvent(getTimerRow(), "longPress"));
-  await press("Delete", "Delete");
+  await pressControls("Delete", "Delete");
   expect(phone.alarms.timesByTimerId.size).toBe(0);
   await advanceTo(phone, "2027-01-08T08:05");
 

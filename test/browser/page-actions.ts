@@ -9,9 +9,9 @@ export function createPageActions(page: Page) {
 
   return {
     getText,
-    fill: (label: string, text: string) => getField(label).fill(text),
+    fillField: (label: string, text: string) => getField(label).fill(text),
     /** Taps each label or text in turn. The last match is the topmost. */
-    async tap(...names: string[]): Promise<void> {
+    async tapControls(...names: string[]): Promise<void> {
       for (const name of names)
         await getField(name).or(getText(name)).last().click();
     },

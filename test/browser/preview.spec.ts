@@ -23,14 +23,14 @@ const test = baseTest.extend({
   },
 });
 
-async function createDialogTimer({ tap, fill }) {
-  await tap("Create");
-  await fill("Name", "Tablets");
-  await tap("Time, 08:00");
-  await fill("Select time", "07:30");
-  await tap("OK", "Add task", "Dialog");
-  await fill("Title", "<b>Take one</b>");
-  await tap("Done", "Save");
+async function createDialogTimer({ tapControls, fillField }) {
+  await tapControls("Create");
+  await fillField("Name", "Tablets");
+  await tapControls("Time, 08:00");
+  await fillField("Select time", "07:30");
+  await tapControls("OK", "Add task", "Dialog");
+  await fillField("Title", "<b>Take one</b>");
+  await tapControls("Done", "Save");
 }
 
 test("the preview starts empty", async ({ app }) => {
@@ -64,28 +64,33 @@ test("OK stays in view below 1,000 characters on a small phone", async ({
   app,
 }) => {
   await page.setViewportSize({ width: 320, height: 640 });
-  await app.tap("Create", "Add task", "Dialog");
-  await app.fill("Message", "word ".repeat(200));
-  await app.tap("Test");
+  await app.tapControls("Create", "Add task", "Dialog");
+  await app.fillField("Message", "word ".repeat(200));
+  await app.tapControls("Test");
   await expect(page.getByRole("button", { name: "OK" })).toBeInViewport({
     ratio: 1,
   });
 });
 
 test("Save scrolls to the first error", async ({ app }) => {
-  await app.tap("Daily reminder", "Yearly by month", "Every month", "Save");
+  await app.tapControls(
+    "Daily reminder",
+    "Yearly by month",
+    "Every month",
+    "Save"
+  );
   await expect(
     app.getText("Choose at least one day.").first()
   ).toBeInViewport();
 });
 
 test("a task that was just added is scrolled into view", async ({ app }) => {
-  await app.tap("Create", "Add task", "Wi-Fi", "Done");
+  await app.tapControls("Create", "Add task", "Wi-Fi", "Done");
   await expect(app.getText("Switch Wi-Fi")).toBeInViewport();
 });
 
 test("a swipe reveals a task's Delete", async ({ page, app }) => {
-  await app.tap("Create", "Add task", "Wi-Fi", "Done");
+  await app.tapControls("Create", "Add task", "Wi-Fi", "Done");
   await app.getText("Switch Wi-Fi").hover();
   const { x, y, width } = await app.getText("Switch Wi-Fi").boundingBox();
   await page.mouse.move(x + width - 10, y);
@@ -100,8 +105,9 @@ test("dragging a task by its handle reorders the list", async ({
   page,
   app,
 }) => {
-  await app.tap("Daily reminder", "Add task", "Wi-Fi", "Done");
-  const handle = page.getByTestId("drag-handle").first();
+  await app.tapControls("Daily reminder", "Add task", "Wi-Fi", "Done");
+  // The handle has no accessible name. It follows the menu button.
+  const handle = page.locator('[aria-label="Task actions"] + *').first();
   await handle.hover();
   const { x, y, width, height } = await handle.boundingBox();
   await page.mouse.down();
@@ -117,9 +123,9 @@ test("a double tap on OK answers only one of two dialogs", async ({
   page,
   app,
 }) => {
-  await app.tap("Daily reminder", "Add task", "Dialog");
-  await app.fill("Title", "Second");
-  await app.tap("Done", "Save", "More actions", "Run now");
+  await app.tapControls("Daily reminder", "Add task", "Dialog");
+  await app.fillField("Title", "Second");
+  await app.tapControls("Done", "Save", "More actions", "Run now");
   await expect(app.getText("1 of 2")).toBeVisible();
   // On a paused clock, the result does not depend on the machine's speed.
   await page.clock.pauseAt("2027-01-08T07:30:00+01:00");
@@ -128,9 +134,9 @@ test("a double tap on OK answers only one of two dialogs", async ({
 });
 
 test("a countdown runs its task at zero", async ({ page, app }) => {
-  await app.tap("Create", "Countdown", "Add task", "Vibrate", "Done");
-  await app.fill("Name", "Tea");
-  await app.tap("Save", "Run log");
+  await app.tapControls("Create", "Countdown", "Add task", "Vibrate", "Done");
+  await app.fillField("Name", "Tea");
+  await app.tapControls("Save", "Run log");
   await page.clock.fastForward("05:00");
   await expect(app.getText("Asked for 3 vibrations")).toBeVisible();
 });
@@ -140,7 +146,7 @@ test("a failed run leads to its permission, and succeeds after the grant", async
   app,
 }) => {
   await page.goto("/?sampleData");
-  await app.tap(
+  await app.tapControls(
     "Run log",
     "Open permissions",
     "Grant: Text messages",
@@ -149,26 +155,31 @@ test("a failed run leads to its permission, and succeeds after the grant", async
     "Back"
   );
   await page.getByRole("button", { name: "More actions" }).nth(1).click();
-  await app.tap("Run now", "Run and send");
+  await app.tapControls("Run now", "Run and send");
   await expect(app.getText("Text the family ran.")).toBeVisible();
 });
 
 test("a timer can be paused until a date", async ({ app }) => {
-  await app.tap("Daily reminder", "Save", "More actions", "Pause until…");
-  await app.fill("Select date", "2027-01-25");
-  await app.tap("OK");
+  await app.tapControls(
+    "Daily reminder",
+    "Save",
+    "More actions",
+    "Pause until…"
+  );
+  await app.fillField("Select date", "2027-01-25");
+  await app.tapControls("OK");
   await expect(app.getText("Paused until Mon 25 Jan")).toBeVisible();
 });
 
 test("a long press leads to a confirmed Delete", async ({ page, app }) => {
-  await app.tap("Daily reminder", "Save");
+  await app.tapControls("Daily reminder", "Save");
   await page
     .getByRole("button", { name: /^Daily reminder 08:00/ })
     .click({ delay: 800 });
-  await app.tap("Delete");
+  await app.tapControls("Delete");
   await expect(app.getText("Delete “Daily reminder”?")).toBeVisible();
   await expect(app.getText("Duplicate")).toBeHidden();
-  await app.tap("Delete");
+  await app.tapControls("Delete");
   await expect(app.getText("No timers yet")).toBeVisible();
 });
 
@@ -177,7 +188,7 @@ test("the panel reboots the phone and jumps to the next fire time", async ({
   app,
 }) => {
   await page.setViewportSize({ width: 1200, height: 900 });
-  await app.tap(
+  await app.tapControls(
     "Quiet at night",
     "Save",
     "Reboot",

@@ -26,7 +26,7 @@ export async function renderApp(phone) {
 }
 
 /** Presses each element in turn, found by its accessibility label or else by its text. */
-export async function press(...names) {
+export async function pressControls(...names) {
   for (const name of names) {
     fireEvent.press(screen.queryByLabelText(name) ?? screen.getByText(name));
     await runAndSettle();
@@ -41,7 +41,7 @@ export async function typeText(label, text) {
 /** Answers the date or time picker that the field `label` opens. */
 export function pickValue(phone, label, value) {
   phone.pickers.answers = { date: value, time: value };
-  return press(new RegExp(`^${label}, `));
+  return pressControls(new RegExp(`^${label}, `));
 }
 
 export const pressBack = () =>
@@ -62,19 +62,19 @@ export async function openTimer(name = "Morning") {
 
 export async function openNewTimer(phone, name = "Morning") {
   await renderApp(phone);
-  await press(/^(Create|New timer)$/);
+  await pressControls(/^(Create|New timer)$/);
   await typeText("Name", name);
 }
 
 export async function openNewTask(phone, taskName) {
   await openNewTimer(phone);
-  await press("Add task", taskName);
+  await pressControls("Add task", taskName);
 }
 
 export async function addMessageTask(taskName, title) {
-  await press("Add task", taskName);
+  await pressControls("Add task", taskName);
   await typeText("Title", title);
-  await press("Done");
+  await pressControls("Done");
 }
 
 /** Returns the rows of "Next 5 fire times", such as "Mon 11 Jan 08:00". */

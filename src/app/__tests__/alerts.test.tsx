@@ -7,7 +7,7 @@ import {
 import {
   advanceTo,
   openTimer,
-  press,
+  pressControls,
   pressBack,
   renderApp,
   runAndSettle,
@@ -34,14 +34,14 @@ describe("in the main activity", () => {
 
   test("unsaved edits survive a dialog", async () => {
     await fireOverEditor();
-    await press("OK");
+    await pressControls("OK");
     expect(screen.getByDisplayValue("Unsaved name")).toBeOnTheScreen();
   });
 
   test("Back reaches neither the dialog nor the screen under it", async () => {
     await fireOverEditor();
     await pressBack();
-    await press("OK");
+    await pressControls("OK");
     expect(screen.queryByText("Discard changes?")).toBeNull();
   });
 
@@ -71,7 +71,7 @@ describe("in the alert activity", () => {
 
   test("OK on the last dialog finishes the activity", async () => {
     await renderAlertApp();
-    await press("OK");
+    await pressControls("OK");
     expect(phone.activities.getResumedActivity()).toBeNull();
   });
 
@@ -87,7 +87,7 @@ describe("in the alert activity", () => {
       tasks: [dialog, buildTask("dialog", { title: "Second" }, "task-2")],
     });
     expect(screen.getByText("1 of 2")).toBeOnTheScreen();
-    await press("OK");
+    await pressControls("OK");
     expect(screen.getByText("Second")).toBeOnTheScreen();
   });
 
@@ -102,7 +102,7 @@ describe("in the alert activity", () => {
   test("an OK that cannot be stored shows the error", async () => {
     await renderAlertApp();
     phone.store.unwritableKeys.add("pendingDialogs");
-    await press("OK");
+    await pressControls("OK");
     expect(screen.getByText(/^Couldn’t save/)).toBeOnTheScreen();
   });
 
@@ -119,7 +119,7 @@ describe("in the alert activity", () => {
       tasks: [dialog, buildTask("recordPlay", { action: "record" })],
     });
     expect(screen.queryByText("OK")).toBeNull();
-    await press("Stop");
+    await pressControls("Stop");
     expect(screen.getByText("OK")).toBeOnTheScreen();
   });
 });

@@ -1,5 +1,5 @@
 import { screen } from "@testing-library/react-native";
-import { openNewTask, press, typeText } from "@test/support/render-app";
+import { openNewTask, pressControls, typeText } from "@test/support/render-app";
 import { createTestPhone } from "@test/support/test-phone";
 
 let phone;
@@ -30,12 +30,12 @@ async function openEditor(body = "Hello") {
 async function addNumbers(...numbers) {
   for (const number of numbers) {
     await typeText("Phone number", number);
-    await press("Add number");
+    await pressControls("Add number");
   }
 }
 
 async function saveAndReadRecipients() {
-  await press("Done", "Save");
+  await pressControls("Done", "Save");
   return phone
     .readTimer()
     .tasks[0].params.recipients.map(({ name, number }) =>
@@ -73,7 +73,7 @@ describe("typed numbers", () => {
 
   test("can be removed", async () => {
     await addNumbers("2025550102", "2025550103");
-    await press("Remove 2025550102");
+    await pressControls("Remove 2025550102");
     expect(await saveAndReadRecipients()).toEqual(["2025550103"]);
   });
 });
@@ -81,12 +81,12 @@ describe("typed numbers", () => {
 describe("the contact list", () => {
   async function openContacts() {
     await openEditor();
-    await press("Choose from contacts");
+    await pressControls("Choose from contacts");
   }
 
   test("offers each number of a contact", async () => {
     await openContacts();
-    await press("Ana", "Work · 202.555.0103", "Done");
+    await pressControls("Ana", "Work · 202.555.0103", "Done");
     expect(await saveAndReadRecipients()).toEqual([
       "Ana +12025550101",
       "José 2025550103",
@@ -104,14 +104,14 @@ describe("the contact list", () => {
 
   test("deselects a contact on a second tap", async () => {
     await openContacts();
-    await press("Ana", "Ana");
+    await pressControls("Ana", "Ana");
     expect(screen.queryAllByRole("checkbox", { checked: true })).toEqual([]);
   });
 
   test("refuses a contact whose number is invalid", async () => {
     phone.contacts.addressBook[0].numbers[0].number = "*100#";
     await openContacts();
-    await press("Ana");
+    await pressControls("Ana");
     expect(screen.getByText(/is not a phone number/)).toBeOnTheScreen();
   });
 
@@ -120,14 +120,14 @@ describe("the contact list", () => {
     await addNumbers(
       Array.from({ length: 50 }, (_, index) => 1000 + index).join(",")
     );
-    await press("Choose from contacts", "Ana");
+    await pressControls("Choose from contacts", "Ana");
     expect(screen.getByText(/50 people at most/)).toBeOnTheScreen();
   });
 
   test("loads once the permission is granted in place", async () => {
     phone.setPermission("contacts", "denied");
     await openContacts();
-    await press("Grant");
+    await pressControls("Grant");
     expect(screen.getByText("Ana")).toBeOnTheScreen();
   });
 
@@ -168,8 +168,8 @@ describe("with 15 parts for each of two recipients", () => {
 test("Test asks before it sends", async () => {
   await openEditor();
   await addNumbers("2025550102");
-  await press("Test");
+  await pressControls("Test");
   expect(phone.sms.submittedMessages).toHaveLength(0);
-  await press("Send");
+  await pressControls("Send");
   expect(phone.sms.submittedMessages).toHaveLength(1);
 });

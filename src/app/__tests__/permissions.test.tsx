@@ -1,7 +1,11 @@
 import { screen } from "@testing-library/react-native";
 import { PERMISSION_LABELS, PERMISSION_NAMES } from "@/constants/permissions";
 import { buildTask, TIMER_ID } from "@test/support/builders";
-import { press, renderApp, runAndSettle } from "@test/support/render-app";
+import {
+  pressControls,
+  renderApp,
+  runAndSettle,
+} from "@test/support/render-app";
 import { createTestPhone } from "@test/support/test-phone";
 
 let phone;
@@ -11,13 +15,13 @@ beforeEach(() => {
 
 async function openPermissions() {
   await renderApp(phone);
-  await press("Permissions");
+  await pressControls("Permissions");
 }
 
 test.each(PERMISSION_NAMES)("Grant requests %s", async (name) => {
   phone.setPermission(name, "denied");
   await openPermissions();
-  await press(`Grant: ${PERMISSION_LABELS[name]}`);
+  await pressControls(`Grant: ${PERMISSION_LABELS[name]}`);
   expect(screen.getAllByText("Granted")).toHaveLength(11);
 });
 
@@ -47,7 +51,7 @@ test("statuses refresh on the return from Settings", async () => {
 test("a permission that can no longer be requested opens the app's settings", async () => {
   phone.setPermission("microphone", "blocked");
   await openPermissions();
-  await press("Settings: Microphone");
+  await pressControls("Settings: Microphone");
   expect(phone.permissions.appSettingsOpenCount).toBe(1);
 });
 
@@ -56,7 +60,7 @@ test("granting exact alarms sets every alarm at once", async () => {
   await phone.saveTimer();
   await phone.saveTimer({ id: "timer-2" });
   await openPermissions();
-  await press("Grant: Exact alarms");
+  await pressControls("Grant: Exact alarms");
   expect([...phone.alarms.timesByTimerId.keys()]).toEqual([
     TIMER_ID,
     "timer-2",

@@ -5,7 +5,7 @@ import {
   advanceTo,
   openNewTask,
   openTimer,
-  press,
+  pressControls,
   runAndSettle,
 } from "@test/support/render-app";
 import { createTestPhone } from "@test/support/test-phone";
@@ -17,29 +17,29 @@ beforeEach(async () => {
 });
 
 async function recordClip() {
-  await press("Record");
+  await pressControls("Record");
   await advanceBy(phone, 4000);
-  await press("Stop");
+  await pressControls("Stop");
 }
 
 test("Record shows the elapsed time", async () => {
-  await press("Record");
+  await pressControls("Record");
   await advanceBy(phone, 4000);
   expect(screen.getByText("00:04")).toBeOnTheScreen();
 });
 
 test("Stop saves a clip and selects it", async () => {
   await recordClip();
-  await press("Done", "Save");
+  await pressControls("Done", "Save");
   expect(phone.readClips()).toMatchObject([
     { id: phone.readTimer().tasks[0].params.clipId, durationSec: 4 },
   ]);
 });
 
 test("leaving the editor closes the microphone and keeps the clip", async () => {
-  await press("Record");
+  await pressControls("Record");
   await advanceBy(phone, 2000);
-  await press("Back", "Discard");
+  await pressControls("Back", "Discard");
   expect(phone.audioRecorder.isRecording).toBe(false);
   expect(phone.readClips()).toHaveLength(1);
 });
@@ -47,7 +47,7 @@ test("leaving the editor closes the microphone and keeps the clip", async () => 
 test("Record says why it did nothing when the microphone is refused", async () => {
   phone.setPermission("microphone", "denied");
   phone.permissions.answerRequest = async () => "denied";
-  await press("Record");
+  await pressControls("Record");
   expect(
     screen.getByText("To record, this needs the microphone.")
   ).toBeOnTheScreen();
@@ -55,7 +55,7 @@ test("Record says why it did nothing when the microphone is refused", async () =
 
 test("a clip plays from the list", async () => {
   await recordClip();
-  await press("Play clip");
+  await pressControls("Play clip");
   expect(phone.audioPlayer.getPlayingUris()).toEqual([
     phone.readClips()[0].fileUri,
   ]);
@@ -63,7 +63,7 @@ test("a clip plays from the list", async () => {
 
 test("deleting a clip that a timer uses names that timer first", async () => {
   await recordClip();
-  await press(
+  await pressControls(
     "Done",
     "Save",
     "New timer",
@@ -76,12 +76,12 @@ test("deleting a clip that a timer uses names that timer first", async () => {
 
 test("a confirmed Delete removes the clip and its file", async () => {
   await recordClip();
-  await press("Delete clip", "Delete");
+  await pressControls("Delete clip", "Delete");
   expect([...phone.readClips(), ...phone.files.documents]).toEqual([]);
 });
 
 test("a play task can choose the clip that a record task has yet to make", async () => {
-  await press(
+  await pressControls(
     "Record a clip",
     "Done",
     "Add task",
@@ -98,9 +98,9 @@ test("a play task can choose the clip that a record task has yet to make", async
 
 test("Done during a second recording keeps that recording", async () => {
   await recordClip();
-  await press("Record");
+  await pressControls("Record");
   await advanceBy(phone, 7000);
-  await press("Done", "Save");
+  await pressControls("Done", "Save");
   expect(phone.readClips()[0]).toMatchObject({
     id: phone.readTimer().tasks[0].params.clipId,
     durationSec: 7,
@@ -110,16 +110,22 @@ test("Done during a second recording keeps that recording", async () => {
 test("a dialog that covers the editor closes the microphone", async () => {
   await runAndSettle(() => phone.saveTimer({ tasks: [buildTask("dialog")] }));
   await advanceTo(phone, "2027-01-08T07:59");
-  await press("Record");
+  await pressControls("Record");
   await advanceTo(phone, "2027-01-08T08:00");
   await runAndSettle();
   expect(phone.audioRecorder.isRecording).toBe(false);
 });
 
 test("a record task keeps its values after a switch to Play and back", async () => {
-  await press("Record a clip", "Done", "Save");
+  await pressControls("Record a clip", "Done", "Save");
   const { params } = phone.readTimer().tasks[0];
   await openTimer();
-  await press("Record a clip", "Play a clip", "Record a clip", "Done", "Save");
+  await pressControls(
+    "Record a clip",
+    "Play a clip",
+    "Record a clip",
+    "Done",
+    "Save"
+  );
   expect(phone.readTimer().tasks[0].params).toEqual(params);
 });

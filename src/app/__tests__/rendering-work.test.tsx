@@ -6,7 +6,7 @@ import { buildCountdownSchedule } from "@test/support/builders";
 import {
   advanceBy,
   openTimer,
-  press,
+  pressControls,
   renderApp,
   runAndSettle,
   typeText,
@@ -39,7 +39,7 @@ test("a toggle renders one row", async () => {
   await saveTimers(4);
   await renderApp(phone);
   renderCard.mockClear();
-  await press("Timer 2");
+  await pressControls("Timer 2");
   expect(renderCard.mock.calls.map(([{ timer }]) => timer.name)).toEqual([
     "Timer 2",
   ]);
@@ -85,7 +85,7 @@ describe("with 200 timers that have each run", () => {
   });
 
   test("the log mounts only a window of entries", async () => {
-    await press("Run log");
+    await pressControls("Run log");
     expect(screen.getAllByText("Posted").length).toBeLessThan(40);
   });
 });

@@ -3,7 +3,7 @@ import { buildTask, TIMER_ID } from "@test/support/builders";
 import {
   advanceTo,
   openTimer,
-  press,
+  pressControls,
   renderApp,
 } from "@test/support/render-app";
 import { createTestPhone } from "@test/support/test-phone";
@@ -16,7 +16,7 @@ beforeEach(async () => {
 
 async function openLog() {
   await renderApp(phone);
-  await press("Run log");
+  await pressControls("Run log");
 }
 
 test("an empty log fills as a timer fires", async () => {
@@ -65,7 +65,7 @@ test("a read error offers Retry", async () => {
   phone.store.unreadableKeys.add("runLog");
   await openLog();
   phone.store.unreadableKeys.clear();
-  await press("Retry");
+  await pressControls("Retry");
   expect(screen.getByText("No runs yet")).toBeOnTheScreen();
 });
 
@@ -87,28 +87,28 @@ describe("with one ok run and one failed run", () => {
 
   test("Problems lists only the failed one", async () => {
     await openLog();
-    await press("Problems · 1");
+    await pressControls("Problems · 1");
     expect(getListedNames()).toEqual(["Family"]);
   });
 
   test("the failure links to Permissions", async () => {
     await openLog();
-    await press("Open permissions");
+    await pressControls("Open permissions");
     expect(screen.getByText("Needed by Family")).toBeOnTheScreen();
   });
 
   test("Clear empties the log only after its confirmation", async () => {
     await openLog();
-    await press("Clear");
+    await pressControls("Clear");
     expect(phone.readRunLog()).toHaveLength(2);
-    await press("Clear");
+    await pressControls("Clear");
     expect(getListedNames()).toEqual([]);
   });
 
   test("an editor links to its own timer's runs", async () => {
     await renderApp(phone);
     await openTimer();
-    await press("Runs");
+    await pressControls("Runs");
     expect(getListedNames()).toEqual(["Morning"]);
   });
 

@@ -3,7 +3,7 @@ import {
   advanceBy,
   advanceTo,
   openNewTask,
-  press,
+  pressControls,
   pressBack,
   runAndSettle,
   typeText,
@@ -40,7 +40,7 @@ test.each([
   ["Group text", fillGroupText, "Group text, ok: Sent to 1 person"],
   [
     "Ringtone",
-    () => press("Choose a ringtone"),
+    () => pressControls("Choose a ringtone"),
     "Ringtone, ok: Started Daybreak at 60%",
   ],
   [
@@ -48,22 +48,34 @@ test.each([
     () => typeText("Count (times)", "5"),
     "Vibrate, ok: Asked for 5 vibrations",
   ],
-  ["Sound profile", () => press("Loud"), "Sound profile, ok: Set to loud"],
-  ["Recording", () => press("Record a clip"), "Recording, ok: Recorded 30 s"],
-  ["Brightness", () => press("Automatic"), "Brightness, ok: Set to automatic"],
+  [
+    "Sound profile",
+    () => pressControls("Loud"),
+    "Sound profile, ok: Set to loud",
+  ],
+  [
+    "Recording",
+    () => pressControls("Record a clip"),
+    "Recording, ok: Recorded 30 s",
+  ],
+  [
+    "Brightness",
+    () => pressControls("Automatic"),
+    "Brightness, ok: Set to automatic",
+  ],
   [
     "Wi-Fi",
-    () => press("Turn off"),
+    () => pressControls("Turn off"),
     /^Wi-Fi off, skipped: Android needs a tap/,
   ],
   [
     "Wallpaper",
-    () => press("Choose an image", "Lock"),
+    () => pressControls("Choose an image", "Lock"),
     "Wallpaper, ok: Lock screen changed",
   ],
   [
     "App",
-    () => press("Choose an app", "Radio"),
+    () => pressControls("Choose an app", "Radio"),
     "Open Radio, ok: Asked Android to open Radio",
   ],
 ])(
@@ -71,7 +83,7 @@ test.each([
   async (taskName, fillForm, expectedResult) => {
     await openNewTask(phone, taskName);
     await fillForm();
-    await press("Done", "Save", "Run log");
+    await pressControls("Done", "Save", "Run log");
     await advanceTo(phone, "2027-01-08T08:01");
     await runAndSettle(() =>
       phone.readPendingDialogs().forEach(phone.getEngine().acknowledgeDialog)
@@ -84,7 +96,7 @@ describe("Test", () => {
   test("shows a failure in place", async () => {
     phone.setPermission("writeSettings", "denied");
     await openNewTask(phone, "Brightness");
-    await press("Test");
+    await pressControls("Test");
     expect(
       screen.getByText("Permission to change system settings is off.")
     ).toBeOnTheScreen();
@@ -93,13 +105,13 @@ describe("Test", () => {
   test("uses the slider's value", async () => {
     await openNewTask(phone, "Brightness");
     fireEvent(screen.getByLabelText("Level"), "valueChange", 20);
-    await press("Test");
+    await pressControls("Test");
     expect(phone.device.brightness).toBe(51);
   });
 
   test("of an invalid task shows the field's error and runs nothing", async () => {
     await openNewTask(phone, "Notification");
-    await press("Test");
+    await pressControls("Test");
     expect(screen.getByRole("alert")).toHaveTextContent(
       /Enter a title or a message/
     );
@@ -109,17 +121,17 @@ describe("Test", () => {
   test("of a dialog covers the editor until OK", async () => {
     await openNewTask(phone, "Dialog");
     await typeText("Title", "Hello");
-    await press("Test");
+    await pressControls("Test");
     expect(screen.queryByLabelText("Title")).toBeNull();
-    await press("OK");
+    await pressControls("OK");
     expect(screen.getByLabelText("Title")).toHaveDisplayValue("Hello");
   });
 
   test.each(["Stop", "Done"])("of a ringtone ends at %s", async (label) => {
     await openNewTask(phone, "Ringtone");
-    await press("Choose a ringtone", "Test");
+    await pressControls("Choose a ringtone", "Test");
     await advanceBy(phone, 1000);
-    await press(label);
+    await pressControls(label);
     expect(phone.audioPlayer.playbacks).toMatchObject([{ isPlaying: false }]);
   });
 });
@@ -129,14 +141,14 @@ test("the dialog editor asks for its missing permissions one at a time", async (
   phone.setPermission("fullScreenAlerts", "denied");
   await openNewTask(phone, "Dialog");
   expect(screen.getByText(/while you use other apps/)).toBeOnTheScreen();
-  await press("Grant");
+  await pressControls("Grant");
   expect(screen.getByText(/on the lock screen/)).toBeOnTheScreen();
 });
 
 test("a message past its limit is kept whole and refused at Done", async () => {
   await openNewTask(phone, "Dialog");
   await typeText("Message", "a".repeat(1001));
-  await press("Done");
+  await pressControls("Done");
   expect(screen.getByText("1001/1000")).toBeOnTheScreen();
   expect(screen.getByRole("alert")).toHaveTextContent(/Shorten this to 1000/);
 });
@@ -164,7 +176,7 @@ test.each([
   async (taskName, apiLevel, choices, expectedText) => {
     phone.device.apiLevel = apiLevel;
     await openNewTask(phone, taskName);
-    await press(...choices);
+    await pressControls(...choices);
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   }
 );
@@ -173,7 +185,7 @@ describe("pickers", () => {
   test("a ringtone that cannot be opened is refused when it is picked", async () => {
     phone.audioPlayer.unplayableUris.add(RINGTONE.uri);
     await openNewTask(phone, "Ringtone");
-    await press("Choose a ringtone");
+    await pressControls("Choose a ringtone");
     expect(screen.getByRole("alert")).toHaveTextContent(
       /won’t let this app play Daybreak/
     );
@@ -185,20 +197,20 @@ describe("pickers", () => {
   ])("a cancelled %s picker says so", async (taskName, label, expectedText) => {
     phone.pickers.answers = {};
     await openNewTask(phone, taskName);
-    await press(label);
+    await pressControls(label);
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
   test("the app search ignores case and accents", async () => {
     await openNewTask(phone, "App");
-    await press("Choose an app");
+    await pressControls("Choose an app");
     await typeText("Search apps", " RESUME");
     expect(screen.getByRole("radio")).toHaveTextContent(/Résumé/);
   });
 
   test("an app search without a match says so", async () => {
     await openNewTask(phone, "App");
-    await press("Choose an app");
+    await pressControls("Choose an app");
     await typeText("Search apps", "chess");
     expect(screen.getByText("No matches")).toBeOnTheScreen();
   });
@@ -208,7 +220,7 @@ describe("pickers", () => {
       .spyOn(phone.apps, "listLaunchableApps")
       .mockRejectedValueOnce(new Error("package manager died"));
     await openNewTask(phone, "App");
-    await press("Choose an app", "Retry");
+    await pressControls("Choose an app", "Retry");
     expect(screen.getByText("Radio")).toBeOnTheScreen();
   });
 });
@@ -219,16 +231,16 @@ test("a choice made while the gallery is open is kept", async () => {
   phone.pickers.pickImage = () =>
     new Promise((resolve) => (finishPick = resolve));
   await openNewTask(phone, "Wallpaper");
-  await press("Choose an image", "Lock");
+  await pressControls("Choose an image", "Lock");
   await runAndSettle(() => finishPick("file:///cache/slow.jpg"));
-  await press("Done", "Save");
+  await pressControls("Done", "Save");
   expect(phone.readTimer().tasks[0].params.target).toBe("lock");
 });
 
 test("the brightness level survives a switch to Automatic and back", async () => {
   await openNewTask(phone, "Brightness");
   fireEvent(screen.getByLabelText("Level"), "valueChange", 15);
-  await press("Automatic", "Set level", "Done");
+  await pressControls("Automatic", "Set level", "Done");
   expect(screen.getByText("15%")).toBeOnTheScreen();
 });
 
@@ -236,7 +248,7 @@ test("a ringtone takes its volume and length from its fields", async () => {
   await openNewTask(phone, "Ringtone");
   fireEvent(screen.getByLabelText("Volume"), "valueChange", 25);
   await typeText("Play for (sec)", "90");
-  await press("Choose a ringtone", "Done");
+  await pressControls("Choose a ringtone", "Done");
   expect(screen.getByText("Daybreak at 25% for 1 min 30 s")).toBeOnTheScreen();
 });
 

@@ -10,7 +10,7 @@ import {
   openNewTimer,
   openTimer,
   pickValue,
-  press,
+  pressControls,
   pressBack,
   renderApp,
   runAndSettle,
@@ -26,7 +26,7 @@ beforeEach(() => {
 describe("fields", () => {
   test("a missing name is refused beside its field", async () => {
     await openNewTimer(phone, "  ");
-    await press("Save");
+    await pressControls("Save");
     expect(screen.getByRole("alert")).toHaveTextContent(
       /Give the timer a name/
     );
@@ -45,7 +45,7 @@ describe("fields", () => {
     async (firstWeekday) => {
       phone.calendarSettings.firstWeekday = firstWeekday;
       await openNewTimer(phone);
-      await press("Clear", "Thursday", "Save");
+      await pressControls("Clear", "Thursday", "Save");
       expect(phone.readTimer().weekdays).toEqual([4]);
     }
   );
@@ -61,15 +61,15 @@ describe("fields", () => {
     await openNewTimer(phone);
     await pickValue(phone, "Time", "00:00");
     expect(screen.getByLabelText("Time, 12:00 AM")).toBeOnTheScreen();
-    await press("Save");
+    await pressControls("Save");
     expect(phone.readTimer().time).toBe("00:00");
   });
 
   test("a mode's fields survive a visit to another mode", async () => {
     await openNewTimer(phone);
-    await press("Every N days");
+    await pressControls("Every N days");
     await typeText("Every (days)", " 14 ");
-    await press("Countdown", "Every N days", "Save");
+    await pressControls("Countdown", "Every N days", "Save");
     expect(phone.readTimer().everyNDays).toBe(14);
   });
 
@@ -79,15 +79,15 @@ describe("fields", () => {
     [["Countdown", "Date and time"], "Start date", "date"],
   ])("%p stores the picked date", async (choices, label, field) => {
     await openNewTimer(phone);
-    await press(...choices);
+    await pressControls(...choices);
     await pickValue(phone, label, "2027-02-01");
-    await press("Save");
+    await pressControls("Save");
     expect(phone.readTimer()[field]).toBe("2027-02-01");
   });
 
   test("a repeat by count is stored without an end time", async () => {
     await openNewTimer(phone);
-    await press("Repeat during the day", "4 h", "Count", "Save");
+    await pressControls("Repeat during the day", "4 h", "Count", "Save");
     expect(phone.readTimer()).toMatchObject({
       repeatIntervalMin: 240,
       repeatCount: 3,
@@ -97,7 +97,7 @@ describe("fields", () => {
 
   test("a count that passes midnight is flagged before Save", async () => {
     await openNewTimer(phone);
-    await press("Repeat during the day", "8 h", "Count");
+    await pressControls("Repeat during the day", "8 h", "Count");
     expect(screen.getByRole("alert")).toHaveTextContent(
       /The most that fit is 2/
     );
@@ -105,7 +105,7 @@ describe("fields", () => {
 
   test("the months that the 31st skips are named", async () => {
     await openNewTimer(phone);
-    await press("Yearly by month", "Every month", "31");
+    await pressControls("Yearly by month", "Every month", "31");
     expect(
       screen.getByText(
         "The 31st skips February, April, June, September and November."
@@ -136,7 +136,7 @@ describe("saving", () => {
   beforeEach(() => openNewTimer(phone));
 
   test("a timer without a task says that it is disabled", async () => {
-    await press("Save");
+    await pressControls("Save");
     expect(
       screen.getByText("Saved as disabled, because it has no task yet.")
     ).toBeOnTheScreen();
@@ -147,27 +147,27 @@ describe("saving", () => {
     jest
       .spyOn(phone.store, "set")
       .mockReturnValueOnce(new Promise((resolve) => (finishWrite = resolve)));
-    await press("Save", "Add task");
+    await pressControls("Save", "Add task");
     await runAndSettle(finishWrite);
     expect(screen.getByText("Timers")).toBeOnTheScreen();
   });
 
   test("a write error keeps the editor open with its edits", async () => {
     phone.store.unwritableKeys.add("timers");
-    await press("Save");
+    await pressControls("Save");
     expect(screen.getByText(/^Couldn’t save/)).toBeOnTheScreen();
     expect(screen.getByDisplayValue("Morning")).toBeOnTheScreen();
   });
 
   test("Back keeps the edits when the user chooses Keep editing", async () => {
     await pressBack();
-    await press("Keep editing");
+    await pressControls("Keep editing");
     expect(screen.getByDisplayValue("Morning")).toBeOnTheScreen();
   });
 
   test("Back stores nothing when the user chooses Discard", async () => {
     await pressBack();
-    await press("Discard");
+    await pressControls("Discard");
     expect(screen.getByText("No timers yet")).toBeOnTheScreen();
   });
 });
@@ -187,7 +187,7 @@ describe("the task list", () => {
     );
 
   async function saveAndReadTaskTypes() {
-    await press("Save");
+    await pressControls("Save");
     return phone.readTimer().tasks.map(({ type }) => type);
   }
 
@@ -209,13 +209,13 @@ describe("the task list", () => {
     ["Move down", 1],
   ])("is reordered by %s", async (label, index) => {
     await openTaskMenu(index);
-    await press(label);
+    await pressControls(label);
     expect(await saveAndReadTaskTypes()).toEqual(["dialog", "vibrate", "wifi"]);
   });
 
   test("withdraws Undo when another screen opens", async () => {
     await openTaskMenu(1);
-    await press("Delete", "Add task");
+    await pressControls("Delete", "Add task");
     expect(screen.queryByText("Undo")).toBeNull();
   });
 
@@ -224,18 +224,18 @@ describe("the task list", () => {
       screen.UNSAFE_getAllByType(Swipeable)[1],
       "swipeableOpenStartDrag"
     );
-    await press("Delete");
+    await pressControls("Delete");
     expect(await saveAndReadTaskTypes()).toEqual(["dialog", "vibrate"]);
   });
 
   test("restores a deleted task at its index through Undo", async () => {
     await openTaskMenu(1);
-    await press("Delete", "Undo");
+    await pressControls("Delete", "Undo");
     expect(await saveAndReadTaskTypes()).toEqual(["dialog", "wifi", "vibrate"]);
   });
 
   test("keeps an edited task at its index", async () => {
-    await press("Switch Wi-Fi", "Turn on", "Done", "Save");
+    await pressControls("Switch Wi-Fi", "Turn on", "Done", "Save");
     expect(phone.readTimer().tasks[1]).toMatchObject({
       id: "task-wifi",
       params: { on: true },

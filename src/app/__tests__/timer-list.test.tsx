@@ -9,7 +9,7 @@ import {
   advanceBy,
   advanceTo,
   getTimerRow,
-  press,
+  pressControls,
   renderApp,
   runAndSettle,
 } from "@test/support/render-app";
@@ -38,7 +38,7 @@ describe("loading", () => {
     expect(screen.queryByText("No timers yet")).toBeNull();
 
     phone.store.unreadableKeys.clear();
-    await press("Retry");
+    await pressControls("Retry");
     expect(getTimerRow()).toBeOnTheScreen();
   });
 
@@ -46,7 +46,7 @@ describe("loading", () => {
     phone.store.values.set("timers", "{");
     await renderApp(phone);
     expect(screen.getByText("Some saved data was damaged")).toBeOnTheScreen();
-    await press("Dismiss");
+    await pressControls("Dismiss");
     expect(screen.queryByText("Some saved data was damaged")).toBeNull();
   });
 });
@@ -65,7 +65,7 @@ describe("a row", () => {
   test("reads Disabled after its switch is turned off", async () => {
     await phone.saveTimer();
     await renderApp(phone);
-    await press("Morning");
+    await pressControls("Morning");
     expect(getTimerRow()).toHaveTextContent(/Disabled/);
   });
 
@@ -73,7 +73,7 @@ describe("a row", () => {
     await phone.saveTimer();
     await renderApp(phone);
     phone.store.unwritableKeys.add("timers");
-    await press("Morning");
+    await pressControls("Morning");
     expect(screen.getByRole("switch")).toBeChecked();
     expect(screen.getByText(/^Couldn’t save/)).toBeOnTheScreen();
   });
@@ -90,7 +90,7 @@ describe("a row", () => {
       await phone.saveTimer(overrides);
       await phone.advanceTo("2027-01-08T09:00");
       await renderApp(phone);
-      await press("Morning");
+      await pressControls("Morning");
       expect(screen.getByText(expectedReason)).toBeOnTheScreen();
     }
   );
@@ -137,7 +137,7 @@ describe("the permission banner", () => {
     async (name) => {
       phone.setPermission(name, "denied");
       await renderApp(phone);
-      await press("1 permission is missing");
+      await pressControls("1 permission is missing");
       expect(screen.getByText("Firing on time")).toBeOnTheScreen();
     }
   );
@@ -147,7 +147,7 @@ describe("the permission banner", () => {
     await phone.saveTimer({ tasks: [buildTask("groupSms")] });
     await renderApp(phone);
     expect(screen.getByText("1 permission is missing")).toBeOnTheScreen();
-    await press("Morning");
+    await pressControls("Morning");
     expect(screen.queryByText("1 permission is missing")).toBeNull();
   });
 });
@@ -156,9 +156,9 @@ test.each(["Daily reminder", "Quiet at night", "Bright mornings"])(
   "the template %s is stored only at Save",
   async (name) => {
     await renderApp(phone);
-    await press(name);
+    await pressControls(name);
     expect(phone.readTimers()).toEqual([]);
-    await press("Save");
+    await pressControls("Save");
     expect(phone.readTimers()).toMatchObject([{ name, enabled: true }]);
   }
 );
@@ -183,7 +183,7 @@ describe("a running countdown", () => {
 
   test("opens a full view that closes at zero", async () => {
     await renderApp(phone);
-    await press("04:00");
+    await pressControls("04:00");
     expect(screen.getByText("Ends at 07:22")).toBeOnTheScreen();
     await advanceTo(phone, "2027-01-08T07:22");
     expect(getTimerRow("Tea")).toHaveTextContent(/Disabled/);
@@ -191,7 +191,7 @@ describe("a running countdown", () => {
 
   test("runs no task after Cancel", async () => {
     await renderApp(phone);
-    await press("Cancel");
+    await pressControls("Cancel");
     await advanceTo(phone, "2027-01-08T07:30");
     expect(phone.readRunLog()).toEqual([]);
   });
@@ -211,7 +211,7 @@ test("a playing ringtone can be stopped from the list", async () => {
   await phone.saveTimer({ tasks: [buildTask("ringtone")] });
   await renderApp(phone);
   await advanceTo(phone, "2027-01-08T08:00");
-  await press("Stop");
+  await pressControls("Stop");
   expect(phone.audioPlayer.playbacks).toMatchObject([{ isPlaying: false }]);
 });
 
@@ -219,7 +219,7 @@ test("at 400 timers, New timer states the limit instead of opening the editor", 
   await phone.saveTimer();
   phone.storeTimerCopies(400);
   await renderApp(phone);
-  await press("New timer");
+  await pressControls("New timer");
   expect(screen.getByText(/^You have 400 timers/)).toBeOnTheScreen();
 });
 

@@ -9,7 +9,7 @@ import {
   getPreviewTimes,
   getTimerRow,
   openTimer,
-  press,
+  pressControls,
   pressBack,
   renderApp,
 } from "@test/support/render-app";
@@ -24,7 +24,7 @@ beforeEach(() => {
 async function openMenu(overrides) {
   await phone.saveTimer(overrides);
   await renderApp(phone);
-  await press("More actions");
+  await pressControls("More actions");
 }
 
 test.each([
@@ -62,21 +62,21 @@ test("Back closes the menu", async () => {
 
 test("Run now is logged as a manual run", async () => {
   await openMenu();
-  await press("Run now", "Details");
+  await pressControls("Run now", "Details");
   expect(screen.getByText("Manual run")).toBeOnTheScreen();
 });
 
 test("Run now asks before it sends texts", async () => {
   await openMenu({ tasks: [buildTask("groupSms")] });
-  await press("Run now");
+  await pressControls("Run now");
   expect(phone.sms.submittedMessages).toHaveLength(0);
-  await press("Run and send");
+  await pressControls("Run and send");
   expect(phone.sms.submittedMessages).toHaveLength(1);
 });
 
 test("Skip next shows on the row", async () => {
   await openMenu();
-  await press("Skip next");
+  await pressControls("Skip next");
   expect(getTimerRow()).toHaveTextContent(
     /08:00Tomorrow.*Skips today at 08:00/
   );
@@ -84,33 +84,33 @@ test("Skip next shows on the row", async () => {
 
 test("Pause until shows on the row", async () => {
   await openMenu();
-  await press("Pause until…");
+  await pressControls("Pause until…");
   expect(getTimerRow()).toHaveTextContent(/Paused until Mon 25 Jan/);
 });
 
 test("Pause until shows in the editor's preview", async () => {
   await openMenu();
-  await press("Pause until…");
+  await pressControls("Pause until…");
   await openTimer();
   expect(getPreviewTimes()[0]).toBe("Mon 25 Jan 08:00");
 });
 
 test("Resume restores the next fire time", async () => {
   await openMenu();
-  await press("Pause until…", "More actions", "Resume");
+  await pressControls("Pause until…", "More actions", "Resume");
   expect(getTimerRow()).toHaveTextContent(/08:00Today/);
 });
 
 test("Duplicate stores nothing until Save", async () => {
   await openMenu();
-  await press("Duplicate");
+  await pressControls("Duplicate");
   expect(screen.getByDisplayValue("Morning copy")).toBeOnTheScreen();
   expect(phone.readTimers()).toHaveLength(1);
 });
 
 test("a saved duplicate has new timer and task ids", async () => {
   await openMenu();
-  await press("Duplicate", "Save");
+  await pressControls("Duplicate", "Save");
   expect(
     new Set(phone.readTimers().flatMap(({ id, tasks }) => [id, tasks[0].id]))
       .size
@@ -119,13 +119,13 @@ test("a saved duplicate has new timer and task ids", async () => {
 
 test("cancelling Delete keeps the timer", async () => {
   await openMenu();
-  await press("Delete", "Cancel");
+  await pressControls("Delete", "Cancel");
   expect(getTimerRow()).toBeOnTheScreen();
 });
 
 test("Skip next in a menu that stayed open past its time skips nothing", async () => {
   await openMenu();
   await advanceTo(phone, "2027-01-08T08:00");
-  await press("Skip next");
+  await pressControls("Skip next");
   expect(phone.readTimer().nextFireAt).toBe("2027-01-09T08:00:00+01:00");
 });

@@ -115,7 +115,6 @@ export function DraftTaskRow({
           />
           {/* TalkBack reorders through the menu. */}
           <Pressable
-            testID="drag-handle"
             aria-hidden
             focusable={false}
             style={styles.dragHandle}
